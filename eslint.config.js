@@ -9,7 +9,7 @@ const LAYERS = [
   ['store'],
   ['lib'],
   ['db'],
-  ['domain', 'data', 'constants'],
+  ['domain', 'data', 'constants', 'utils'],
 ].map((directories) => directories.map((directory) => `./src/${directory}`));
 
 const layerZones = LAYERS.slice(1).map((target, index) => ({

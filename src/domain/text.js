@@ -1,0 +1,21 @@
+/** Returns "1 photo" or "3 photos". */
+export function formatCount(count, singularNoun) {
+  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatPercent(fraction) {
+  return `${Math.round(fraction * 100)}%`;
+}
+
+/** Joins the non-empty parts with a middle dot. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function collapseWhitespace(text) {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+export function isSameName(firstName, secondName) {
+  return firstName.toLowerCase() === secondName.toLowerCase();
+}

@@ -1,0 +1,43 @@
+import { FREE_SPACE_MARGIN_BYTES } from '../../constants/limits';
+import { PHOTO_DIRECTORY, TEMPORARY_DIRECTORY } from '../../constants/storagePaths';
+import { CodedError } from '../../utils/CodedError';
+
+export function getPhotoPath(photoId) {
+  return `${PHOTO_DIRECTORY}/${photoId}.jpg`;
+}
+
+/** Returns the URI of a unique directory in the cache. It is deleted at the next launch. */
+export function createTemporaryDirectoryUri({ files, ids }) {
+  return files.getCacheUri(`${TEMPORARY_DIRECTORY}/${ids.createId()}`);
+}
+
+/** Throws a CodedError with code 'lowStorage' unless requiredBytes and the margin are free. */
+export async function assertFreeSpace({ files }, requiredBytes = 0) {
+  const freeBytes = await files.getFreeBytes();
+  const minimumBytes = requiredBytes + FREE_SPACE_MARGIN_BYTES;
+  // freeBytes is null when iOS cannot report it; a full disk then fails the write itself.
+  if (freeBytes !== null && freeBytes < minimumBytes) {
+    throw new CodedError(
+      'lowStorage',
+      `freeBytes is ${freeBytes}; expected at least ${minimumBytes}`,
+    );
+  }
+}
+
+/**
+ * Moves each { uri, path } file to its path in the document directory, then runs
+ * writeRows(transaction). A row therefore never precedes its file. On failure, the moved files are deleted.
+ */
+export async function commitFiles({ database, files, logger }, newFiles, writeRows) {
+  try {
+    for (const { uri, path } of newFiles) {
+      await files.moveFile(uri, files.getDocumentUri(path));
+    }
+    return await database.runTransaction(writeRows);
+  } catch (error) {
+    for (const { path } of newFiles) {
+      await files.deleteFile(files.getDocumentUri(path)).catch(logger.logError);
+    }
+    throw error;
+  }
+}
