@@ -8,6 +8,21 @@ function logRuntimeError(message) {
   }
 }
 
+// loadLiteRt always probes for WebGPU and warns when it is absent, but the models run on the CPU.
+async function runWithoutWebGpuWarning(operation) {
+  const logWarning = console.warn;
+  console.warn = (message, ...details) => {
+    if (!String(message).includes('WebGPU')) {
+      logWarning(message, ...details);
+    }
+  };
+  try {
+    await operation();
+  } finally {
+    console.warn = logWarning;
+  }
+}
+
 // loadLiteRt throws on a second call in the same JavaScript realm.
 const loadRuntime = memoizeAsync(async (wasmLocation) => {
   // loadLiteRt loads its script through importScripts when that global exists, and then calls
@@ -18,7 +33,7 @@ const loadRuntime = memoizeAsync(async (wasmLocation) => {
     globalThis.ModuleFactory = () =>
       createLiteRtModule({ locateFile: () => wasmLocation, printErr: logRuntimeError });
   };
-  await loadLiteRt('unused.js');
+  await runWithoutWebGpuWarning(() => loadLiteRt('unused.js'));
 });
 
 /** Returns runModel(input). wasmLocation is a URL in a browser and a path in Node. */

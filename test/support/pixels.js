@@ -1,9 +1,11 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { FilterMode, MipmapMode, TileMode } from '@shopify/react-native-skia/lib/module/skia/types';
 import { FakeFiles } from '../../dev/FakeFiles';
+import { FRAME_ASPECT_RATIO } from '../../src/domain/alignment';
 import { runInDisposalScope } from '../../src/lib/graphics/disposal';
 import { getImageSize } from '../../src/lib/graphics/geometry';
-import { decodeImageFile, writePng } from '../../src/lib/graphics/imageFiles';
+import { decodeImageFile, writeJpeg, writePng } from '../../src/lib/graphics/imageFiles';
 import { BYTES_PER_PIXEL, readPixels } from '../../src/lib/graphics/pixels';
 import { renderImage } from '../../src/lib/graphics/render';
 import { createNodeGraphics, createNodePoseModels } from './wasmServices';
@@ -54,5 +56,49 @@ export function readBitmap(services, uri) {
     }
 
     return { width, height, pixels, getPixel };
+  });
+}
+
+export function readImageSize(services, uri) {
+  return runInDisposalScope(async (track) =>
+    getImageSize(track(await decodeImageFile(services, uri))),
+  );
+}
+
+function createBrightnessMatrix(brightness) {
+  return [
+    [brightness, 0, 0, 0, 0],
+    [0, brightness, 0, 0, 0],
+    [0, 0, brightness, 0, 0],
+    [0, 0, 0, 1, 0],
+  ].flat();
+}
+
+function drawTransformedImage({ canvas, skia, track }, image, { transform, brightness = 1 }) {
+  const { width, height } = getImageSize(image);
+  const frameHeight = Math.max(height, width / FRAME_ASPECT_RATIO);
+  canvas.translate(width / 2 + transform.dx * frameHeight, height / 2 + transform.dy * frameHeight);
+  canvas.rotate((transform.rotate * 180) / Math.PI, 0, 0);
+  canvas.scale(transform.scale, transform.scale);
+  canvas.translate(-width / 2, -height / 2);
+
+  const paint = track(skia.Paint());
+  const { Clamp } = TileMode;
+  paint.setShader(track(image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, MipmapMode.None)));
+  paint.setColorFilter(track(skia.ColorFilter.MakeMatrix(createBrightnessMatrix(brightness))));
+  canvas.drawPaint(paint);
+}
+
+/**
+ * Writes the image at sourceUri as a JPEG of the same size, after an alignment transform and a
+ * brightness factor. Edge pixels fill the area that the transform uncovers.
+ */
+export function writeTransformedImage(services, { sourceUri, targetUri, ...options }) {
+  return runInDisposalScope(async (track) => {
+    const image = track(await decodeImageFile(services, sourceUri));
+    const transformedImage = await renderImage(services, getImageSize(image), (context) =>
+      drawTransformedImage(context, image, options),
+    );
+    await writeJpeg(services, track(transformedImage), targetUri);
   });
 }

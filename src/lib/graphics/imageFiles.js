@@ -1,4 +1,7 @@
 import { ImageFormat } from '@shopify/react-native-skia/lib/module/skia/types';
+import { runInDisposalScope } from './disposal';
+import { getImageSize, limitSize } from './geometry';
+import { resizeImage } from './render';
 
 const DEFAULT_JPEG_QUALITY = 90;
 const PNG_QUALITY = 100;
@@ -15,6 +18,17 @@ export async function decodeImageFile({ files, graphics }, uri) {
     throw new Error(`Cannot decode the image at ${uri}`);
   }
   return image;
+}
+
+/**
+ * Returns the image stored at uri with no edge longer than maxEdge. The caller disposes of it.
+ * Use it for an image that is drawn repeatedly: native Skia can decode a large file on every draw.
+ */
+export function decodeScaledImageFile(services, uri, maxEdge) {
+  return runInDisposalScope(async (track) => {
+    const image = track(await decodeImageFile(services, uri));
+    return resizeImage(services, image, limitSize(getImageSize(image), maxEdge));
+  });
 }
 
 async function writeImage({ files }, image, uri, { format, quality }) {

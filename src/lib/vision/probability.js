@@ -1,0 +1,3 @@
+export function convertLogitToProbability(logit) {
+  return 1 / (1 + Math.exp(-logit));
+}
