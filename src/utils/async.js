@@ -22,3 +22,26 @@ export function createDeferred() {
   });
   return { promise, resolve };
 }
+
+// React Native's AbortSignal has no throwIfAborted method.
+export function throwIfAborted(signal) {
+  if (signal.aborted) {
+    throw new Error('The operation was aborted');
+  }
+}
+
+export function waitForAbort(signal) {
+  return new Promise((resolve) => signal.addEventListener('abort', resolve));
+}
+
+/** Resolves after durationMs. Rejects as soon as signal is aborted. */
+export async function waitForDuration(durationMs, signal) {
+  throwIfAborted(signal);
+  const { promise, resolve } = createDeferred();
+  const timerId = setTimeout(resolve, durationMs);
+  signal.addEventListener('abort', resolve);
+  await promise;
+  clearTimeout(timerId);
+  signal.removeEventListener('abort', resolve);
+  throwIfAborted(signal);
+}

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { PHOTO_ASPECT_RATIO, RADIUS } from '../../constants/theme';
+import { useStyles } from '../../context/ThemeContext';
+import PhotoTag from './PhotoTag';
+import StoredImage from './StoredImage';
+import Touchable from './Touchable';
+
+export const TILE_GAP = 6;
+
+/** A 3:4 thumbnail. It shows the original only until the photo's thumbnail has been created. */
+export default function PhotoTile({
+  photo,
+  label,
+  tag,
+  isSelected = false,
+  isDimmed = false,
+  style,
+  children,
+  ...touchableProps
+}) {
+  const styles = useStyles(createStyles);
+  const content = (
+    <>
+      <StoredImage path={photo.thumbnailUri ?? photo.fileUri} style={isDimmed && styles.dimmed} />
+      {Boolean(tag) && <PhotoTag title={tag} />}
+      {isSelected && <View style={styles.selection} />}
+      {children}
+    </>
+  );
+
+  if (!touchableProps.onPress) {
+    return (
+      <View accessible={Boolean(label)} role="img" aria-label={label} style={[styles.tile, style]}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable label={label} style={[styles.tile, style]} {...touchableProps}>
+      {content}
+    </Touchable>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    tile: {
+      aspectRatio: PHOTO_ASPECT_RATIO,
+      borderRadius: RADIUS.tile,
+      backgroundColor: colors.raised,
+      overflow: 'hidden',
+    },
+    dimmed: { opacity: 0.6 },
+    selection: {
+      position: 'absolute',
+      inset: 0,
+      borderRadius: RADIUS.tile,
+      borderWidth: 3,
+      borderColor: colors.primary,
+    },
+  });

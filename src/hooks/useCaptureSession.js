@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { useServices } from '../context/ServicesContext';
+import { useToast } from '../context/ToastContext';
+import { selectSession, sessionClosed } from '../store/capture/captureSlice';
+import { openSession } from '../store/capture/sessionThunks';
+
+/** Runs the session while the screen is mounted, and leaves the screen when it has finished. */
+export function useCaptureSession(options) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { logger } = useServices();
+  const showToast = useToast();
+  const session = useSelector(selectSession);
+  const isFinished = session?.phase === 'finished';
+
+  const handleOpenError = useEffectEvent((error) => {
+    logger.logError(error);
+    showToast({ message: 'Couldn’t open the check-in. Try again.', tone: 'danger' });
+    navigation.goBack();
+  });
+
+  const handleFinish = useEffectEvent(() => {
+    if (session.hasPhotos && !session.isSingleRetake) {
+      navigation.replace('SessionReview', { checkInId: session.checkInId });
+    } else {
+      navigation.goBack();
+    }
+  });
+
+  useEffect(() => {
+    const controller = new AbortController();
+    dispatch(openSession(options, controller.signal)).catch((error) => handleOpenError(error));
+    return () => {
+      controller.abort();
+      dispatch(sessionClosed());
+    };
+  }, [dispatch, options]);
+
+  useEffect(() => {
+    if (isFinished) {
+      handleFinish();
+    }
+  }, [isFinished]);
+
+  return session;
+}
