@@ -1,0 +1,132 @@
+import { Camera } from 'expo-camera';
+import { getLocales } from 'expo-localization';
+import * as ExpoSpeech from 'expo-speech';
+import { ExpoSpeechRecognitionModule as Recognizer } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
+import { VOICE_COMMANDS } from '../domain/voicePhrase';
+
+const ON_DEVICE_MIN_ANDROID_API = 33;
+
+// The default category follows the silent switch, and the recognizer's default mode is quiet.
+const PLAYBACK_CATEGORY = {
+  category: 'playback',
+  categoryOptions: ['mixWithOthers'],
+  mode: 'default',
+};
+const RECORDING_CATEGORY = {
+  category: 'playAndRecord',
+  categoryOptions: ['defaultToSpeaker', 'mixWithOthers', 'allowBluetoothA2DP'],
+  mode: 'default',
+};
+
+function getLanguageTag() {
+  // Regional preferences append a -u- extension, which no recognizer lists.
+  return getLocales()[0].languageTag.split('-u-')[0];
+}
+
+/** Returns 'available', 'downloadable' or 'unavailable' for on-device recognition. */
+async function getRecognitionSupport() {
+  if (!Recognizer.supportsOnDeviceRecognition()) {
+    return 'unavailable';
+  }
+  if (Platform.OS === 'ios') {
+    return 'available';
+  }
+  if (Platform.Version < ON_DEVICE_MIN_ANDROID_API) {
+    return 'unavailable';
+  }
+  const { locales, installedLocales } = await Recognizer.getSupportedLocales({});
+  if (installedLocales.includes(getLanguageTag())) {
+    return 'available';
+  }
+  return locales.includes(getLanguageTag()) ? 'downloadable' : 'unavailable';
+}
+
+/**
+ * Starts one recognition session and returns the function that stops it. Calls
+ * onResult({ transcript, isFinal }), then onEnd with 'ended' or the library's error code.
+ */
+function startListening(phrase, { onResult, onEnd }) {
+  let subscriptions = [];
+  let isStopped = false;
+  let hasStarted = false;
+
+  async function startRecognizer() {
+    // requiresOnDeviceRecognition alone falls back to a server where no local model exists.
+    const support = await getRecognitionSupport();
+    if (isStopped) {
+      return;
+    }
+    if (support !== 'available') {
+      onEnd('service-not-allowed');
+      return;
+    }
+    const listeners = {
+      start() {
+        hasStarted = true;
+      },
+      // Until 'start', a result or an end belongs to the previous, aborted session.
+      result: ({ results, isFinal }) =>
+        hasStarted && onResult({ transcript: results[0]?.transcript ?? '', isFinal }),
+      end: () => hasStarted && onEnd('ended'),
+      error: ({ error }) => error !== 'aborted' && onEnd(error),
+    };
+    subscriptions = Object.entries(listeners).map(([eventName, listener]) =>
+      Recognizer.addListener(eventName, listener),
+    );
+    Recognizer.start({
+      lang: getLanguageTag(),
+      requiresOnDeviceRecognition: true,
+      continuous: true,
+      interimResults: true,
+      contextualStrings: [phrase, ...VOICE_COMMANDS],
+      iosCategory: RECORDING_CATEGORY,
+    });
+  }
+
+  startRecognizer().catch((error) => isStopped || onEnd(error.message));
+
+  return function stopListening() {
+    isStopped = true;
+    if (subscriptions.length > 0) {
+      subscriptions.splice(0).forEach((subscription) => subscription.remove());
+      Recognizer.abort();
+    }
+  };
+}
+
+export function createSpeech() {
+  return {
+    listen: startListening,
+    getRecognitionSupport,
+    requestPermission: async () => (await Camera.requestMicrophonePermissionsAsync()).granted,
+    stopSpeaking: () => ExpoSpeech.stop(),
+
+    async downloadRecognitionModel() {
+      await Recognizer.androidTriggerOfflineModelDownload({ locale: getLanguageTag() });
+    },
+
+    async prepareOutput() {
+      if (Platform.OS === 'ios') {
+        Recognizer.setCategoryIOS(PLAYBACK_CATEGORY);
+      } else {
+        // Android starts its speech engine on first use.
+        await ExpoSpeech.getAvailableVoicesAsync();
+      }
+    },
+
+    /** Interrupts the current utterance, because expo-speech would queue text behind it. */
+    async speak(text) {
+      await ExpoSpeech.stop();
+      await new Promise((resolve, reject) => {
+        ExpoSpeech.speak(String(text), {
+          // Android passes language to Locale(String), which does not parse a region.
+          language: Platform.OS === 'android' ? 'en' : 'en-US',
+          onDone: resolve,
+          onStopped: resolve,
+          onError: reject,
+        });
+      });
+    },
+  };
+}
