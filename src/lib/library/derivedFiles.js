@@ -1,6 +1,7 @@
 import { THUMBNAIL_LONG_EDGE } from '../../constants/limits';
 import { THUMBNAIL_DIRECTORY } from '../../constants/storagePaths';
 import { updatePhoto } from '../../db/photoRepository';
+import { getFileName } from '../../domain/paths';
 import { commitFiles } from './storage';
 
 const THUMBNAIL_QUALITY = 0.8;
@@ -14,12 +15,17 @@ export function attachDerivedFile(services, { photoId, column, uri, path }) {
   });
 }
 
-export async function createThumbnail(services, photo) {
-  const { files, ids, images } = services;
+/** Stores nothing once signal is aborted, because a later run creates the same thumbnail. */
+export async function createThumbnail(services, photo, signal) {
+  const { files, images } = services;
   const { uri } = await images.encodeJpeg(files.getDocumentUri(photo.fileUri), {
     maxLongEdge: THUMBNAIL_LONG_EDGE,
     quality: THUMBNAIL_QUALITY,
   });
-  const path = `${THUMBNAIL_DIRECTORY}/${ids.createId()}.jpg`;
+  if (signal?.aborted) {
+    await files.deleteFile(uri);
+    return;
+  }
+  const path = `${THUMBNAIL_DIRECTORY}/${getFileName(photo.fileUri)}`;
   await attachDerivedFile(services, { photoId: photo.id, column: 'thumbnailUri', uri, path });
 }

@@ -1,0 +1,79 @@
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import { formatInstant } from '../domain/dates';
+import { hasPremium } from '../domain/entitlement';
+import { waitForAbort } from '../utils/async';
+import { appForegrounded, appStarted, selectNowMs, timeObserved } from './lifecycleSlice';
+import { applySettings, selectSettings } from './settingsSlice';
+
+const purchasesChanged = createAction('premium/purchasesChanged');
+
+export function selectIsPremium(state) {
+  return hasPremium(selectSettings(state), selectNowMs(state));
+}
+
+/** Stores a definite store reply. Billing rejects on anything else, so a failure never gets here. */
+function applyBillingStatus({ premium, checkedAt }) {
+  return (dispatch, _getState, { clock }) => {
+    dispatch(timeObserved(clock.getNow()));
+    return dispatch(
+      applySettings({ premium, premiumCheckedAt: checkedAt, latestObservedAt: checkedAt }),
+    );
+  };
+}
+
+/** Resolves with the store's result, or with { reason: 'unreachable' }. */
+function requestPremium(callStore) {
+  return async (dispatch, _getState, { billing, logger }) => {
+    try {
+      const result = await callStore(billing);
+      await dispatch(applyBillingStatus(result));
+      return result;
+    } catch (error) {
+      logger.logError(error);
+      return { reason: 'unreachable' };
+    }
+  };
+}
+
+export function purchasePremium() {
+  return requestPremium((billing) => billing.purchase());
+}
+
+export function restorePremium() {
+  return requestPremium((billing) => billing.restore());
+}
+
+const statusListener = {
+  matcher: isAnyOf(appStarted, appForegrounded, purchasesChanged),
+  async effect(_action, { cancelActiveListeners, dispatch, getState, pause, extra: { billing } }) {
+    cancelActiveListeners();
+    const wasPremium = selectSettings(getState()).premium;
+    const status = await pause(billing.getStatus());
+    // A purchase that completed during the query is more recent than its reply.
+    const isOutdated = !wasPremium && selectSettings(getState()).premium;
+    if (!isOutdated) {
+      await dispatch(applyBillingStatus(status));
+    }
+  },
+};
+
+const storeEventListener = {
+  actionCreator: appStarted,
+  async effect(_action, { dispatch, signal, extra: { billing } }) {
+    const unsubscribe = billing.addListener(() => dispatch(purchasesChanged()));
+    await waitForAbort(signal);
+    unsubscribe();
+  },
+};
+
+const clockListener = {
+  actionCreator: timeObserved,
+  async effect({ payload: nowMs }, { dispatch, getState }) {
+    const { premium, latestObservedAt } = selectSettings(getState());
+    if (premium && nowMs > Date.parse(latestObservedAt)) {
+      await dispatch(applySettings({ latestObservedAt: formatInstant(nowMs) }));
+    }
+  },
+};
+
+export const premiumListeners = [statusListener, storeEventListener, clockListener];
