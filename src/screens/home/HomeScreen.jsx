@@ -1,0 +1,39 @@
+import CheckInSection from '../../components/home/CheckInSection';
+import CountdownCard from '../../components/home/CountdownCard';
+import FreeCheckInsBadge from '../../components/premium/FreeCheckInsBadge';
+import NoShowState from '../../components/shows/NoShowState';
+import QueryFallback, { hasLoaded } from '../../components/ui/QueryFallback';
+import Screen from '../../components/ui/Screen';
+import TabHeader from '../../components/ui/TabHeader';
+import { formatLongDate } from '../../domain/dates';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useGetActiveShowQuery } from '../../store/showEndpoints';
+
+export default function HomeScreen() {
+  const currentDate = useCurrentDate();
+  const showQuery = useGetActiveShowQuery();
+  const show = showQuery.data;
+
+  if (!hasLoaded(showQuery)) {
+    return (
+      <Screen hasGlow>
+        <QueryFallback queries={[showQuery]} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen hasGlow>
+      <TabHeader title={show?.name ?? 'Quarter Turn'} subtitle={formatLongDate(currentDate)}>
+        <FreeCheckInsBadge />
+      </TabHeader>
+      {show ? (
+        <>
+          <CountdownCard show={show} />
+          <CheckInSection show={show} />
+        </>
+      ) : (
+        <NoShowState />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import ShowCard from '../../components/shows/ShowCard';
+import EmptyState from '../../components/ui/EmptyState';
+import QueryFallback, { hasLoaded } from '../../components/ui/QueryFallback';
+import Screen from '../../components/ui/Screen';
+import StackHeader from '../../components/ui/StackHeader';
+import { useListShowsQuery } from '../../store/showEndpoints';
+
+export default function ArchivedShowsScreen() {
+  const showsQuery = useListShowsQuery();
+
+  function renderContent() {
+    if (!hasLoaded(showsQuery)) {
+      return <QueryFallback queries={[showsQuery]} />;
+    }
+    const shows = showsQuery.data.filter((show) => show.archived);
+    if (shows.length === 0) {
+      return (
+        <EmptyState
+          icon="archive-outline"
+          title="No archived shows"
+          message="Archive a show to tidy your list. Its photos stay in the Library."
+        />
+      );
+    }
+    return shows.map((show) => <ShowCard key={show.id} show={show} />);
+  }
+
+  return <Screen header={<StackHeader title="Archived" />}>{renderContent()}</Screen>;
+}
