@@ -1,0 +1,7 @@
+export class FakeLogger {
+  errors = [];
+
+  logError = (error) => {
+    this.errors.push(error);
+  };
+}
