@@ -23,7 +23,7 @@ const SIDEWAYS_INSTRUCTIONS = {
   imageRight: { toImageLeft: 'stepBack', toImageRight: 'stepForward' },
 };
 
-const EDGE_MARGIN = 0.01;
+const EDGE_MARGIN = 0.02;
 const MAX_PROFILE_SHOULDER_WIDTH_PER_TORSO = 0.3;
 const MIN_BODY_HEIGHT_PER_FRAME = 0.55;
 

@@ -54,7 +54,7 @@ export function detectLandmarks(services, uri) {
       return null;
     }
     const { points, estimates } = await refinePose(services, image, estimate);
-    return createLandmarks(points, getSilhouetteBounds(estimates[0]), getImageSize(image));
+    return createLandmarks(points, getSilhouetteBounds(estimates), getImageSize(image));
   });
 }
 
@@ -66,6 +66,6 @@ export function detectFrameLandmarks(services, uri) {
     if (!estimate) {
       return null;
     }
-    return createLandmarks(estimate.points, getSilhouetteBounds(estimate), getImageSize(image));
+    return createLandmarks(estimate.points, getSilhouetteBounds([estimate]), getImageSize(image));
   });
 }

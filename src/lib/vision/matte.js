@@ -91,7 +91,7 @@ function getCropRect(image, bounds, margin) {
 export function renderCutout(services, image, estimates) {
   const cellSize = estimates[0].region.size / MASK_SIZE;
   // The shaders run on the CPU, so they see only the part of the photo around the person.
-  const bounds = getSilhouetteBounds(estimates[0]);
+  const bounds = getSilhouetteBounds(estimates);
   const cropRect = getCropRect(image, bounds, CROP_MARGIN_CELLS * cellSize);
   const matteScale = MATTE_PIXELS_PER_CELL / cellSize;
   const matteSize = {

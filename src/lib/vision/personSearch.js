@@ -28,6 +28,10 @@ function isPerson(estimate, minConfidence) {
   return estimate.presence >= MIN_PRESENCE && estimate.confidence >= minConfidence;
 }
 
+export function isConfidentEstimate(estimate) {
+  return isPerson(estimate, HIGH_CONFIDENCE);
+}
+
 function getBodySize(estimate) {
   return getTrackingRegion(estimate.points).size;
 }
@@ -41,7 +45,7 @@ function getProminence(estimate) {
 async function verifyRegion(services, image, region, minConfidence) {
   let estimate = await runLandmarker(services, image, region);
   for (let retryCount = 0; retryCount < MAX_RETRY_COUNT; retryCount += 1) {
-    if (isPerson(estimate, HIGH_CONFIDENCE) || estimate.presence < MIN_PRESENCE_TO_RETRY) {
+    if (isConfidentEstimate(estimate) || estimate.presence < MIN_PRESENCE_TO_RETRY) {
       break;
     }
     estimate = await runLandmarker(services, image, {
@@ -75,7 +79,7 @@ function searchCenter(services, image) {
 
 function isDominant(estimate, image) {
   const isLarge = getBodySize(estimate) >= DOMINANT_SIZE_FACTOR * image.height();
-  return isLarge && isPerson(estimate, HIGH_CONFIDENCE);
+  return isLarge && isConfidentEstimate(estimate);
 }
 
 /** Returns a landmark estimate of the most prominent person in image, or null. */

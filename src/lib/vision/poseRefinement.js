@@ -1,37 +1,24 @@
+import { getCentroid } from '../../domain/alignment';
 import { getTrackingRegion, runLandmarker } from './landmarker';
+import { isConfidentEstimate } from './personSearch';
 
-// Each round runs the model on a plain and on a mirrored region, scaled by its factor. The model's
-// noise differs between those inputs, so their mean is steadier than any one of them.
-const FULL_BODY_SIZE_FACTORS = [1, 0.9];
-// Without ankles the fit rests on the hips, whose noise is the largest.
-const CROPPED_BODY_SIZE_FACTORS = [1, 0.9, 1.1, 0.95, 1.05];
-const MIN_WEIGHT = 1e-6;
-
-function averagePoint(estimates, name) {
-  const sums = { weight: 0, x: 0, y: 0 };
-  for (const { points, presence } of estimates) {
-    const weight = Math.max(MIN_WEIGHT, presence * points[name].confidence ** 2);
-    sums.weight += weight;
-    sums.x += weight * points[name].x;
-    sums.y += weight * points[name].y;
-  }
-  return { x: sums.x / sums.weight, y: sums.y / sums.weight };
-}
+// Each factor scales the region for one plain and one mirrored run. The model's noise differs
+// between those inputs, so their mean is steadier than any one of them.
+const BASE_SIZE_FACTORS = [1, 0.9];
+const EXTRA_SIZE_FACTORS = [1.1, 0.95, 1.05, 0.85, 0.975, 0.925];
 
 function averagePoints(estimates) {
-  const names = Object.keys(estimates[0].points);
-  return Object.fromEntries(names.map((name) => [name, averagePoint(estimates, name)]));
+  const entries = Object.keys(estimates[0].points).map((name) => [
+    name,
+    getCentroid(estimates.map(({ points }) => points[name])),
+  ]);
+  return Object.fromEntries(entries);
 }
 
-/** Returns { points, estimates }: more estimates of the person of initialEstimate, and their mean. */
-export async function refinePose(services, image, initialEstimate) {
-  // This run only positions the region, so that it no longer depends on the detector's guess.
-  const trackingRegion = getTrackingRegion(initialEstimate.points);
-  let { points } = await runLandmarker(services, image, trackingRegion);
-
-  const isCropped = Math.max(points.leftToe.y, points.rightToe.y) > image.height();
-  const estimates = [];
-  for (const sizeFactor of isCropped ? CROPPED_BODY_SIZE_FACTORS : FULL_BODY_SIZE_FACTORS) {
+async function addEstimates(services, image, pose, sizeFactors) {
+  const estimates = [...pose.estimates];
+  let { points } = pose;
+  for (const sizeFactor of sizeFactors) {
     const region = getTrackingRegion(points);
     const size = region.size * sizeFactor;
     for (const isMirrored of [false, true]) {
@@ -40,4 +27,23 @@ export async function refinePose(services, image, initialEstimate) {
     points = averagePoints(estimates);
   }
   return { points, estimates };
+}
+
+function needsExtraEstimates({ points, estimates }, image) {
+  // Without the ankles, the fit spans half the distance and the same noise counts twice.
+  const isCropped = Math.max(points.leftToe.y, points.rightToe.y) > image.height();
+  return isCropped || !estimates.every(isConfidentEstimate);
+}
+
+/** Returns { estimates, points }: new estimates of the person of initialEstimate, and their mean. */
+export async function refinePose(services, image, initialEstimate) {
+  // This run only positions the region, so that it no longer depends on the detector's guess.
+  const trackingRegion = getTrackingRegion(initialEstimate.points);
+  const { points } = await runLandmarker(services, image, trackingRegion);
+
+  const pose = await addEstimates(services, image, { points, estimates: [] }, BASE_SIZE_FACTORS);
+  if (needsExtraEstimates(pose, image)) {
+    return addEstimates(services, image, pose, EXTRA_SIZE_FACTORS);
+  }
+  return pose;
 }

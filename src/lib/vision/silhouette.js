@@ -25,8 +25,12 @@ function getOutlinePoints({ maskLogits, region }) {
   return outlinePoints.map((point) => convertToImagePoint(region, point));
 }
 
-/** Returns the bounds of the whole person in image pixels. They can extend beyond the image. */
-export function getSilhouetteBounds(estimate) {
-  const extremityPoints = EXTREMITY_NAMES.map((name) => estimate.points[name]);
-  return getPointBounds([...getOutlinePoints(estimate), ...extremityPoints]);
+/** Returns the bounds in pixels of the person in all estimates. They can exceed the image. */
+export function getSilhouetteBounds(estimates) {
+  return getPointBounds(
+    estimates.flatMap((estimate) => [
+      ...getOutlinePoints(estimate),
+      ...EXTREMITY_NAMES.map((name) => estimate.points[name]),
+    ]),
+  );
 }
