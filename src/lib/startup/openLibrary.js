@@ -1,7 +1,7 @@
 import { DATABASE_PATH, LIBRARY_DIRECTORY } from '../../constants/storagePaths';
 import { openDatabase } from '../../db/openDatabase';
 import { listShows } from '../../db/showRepository';
-import { readSettings } from '../settings/settings';
+import { readSettings, writeSettings } from '../settings/settings';
 
 /** Returns the open database and the stored settings. A read error rejects before any write. */
 export async function openLibrary(services) {
@@ -12,6 +12,9 @@ export async function openLibrary(services) {
   try {
     const shows = await listShows(database);
     const hasCompletedFirstRun = settings.hasCompletedFirstRun || shows.length > 0;
+    if (hasCompletedFirstRun && !settings.hasCompletedFirstRun) {
+      await writeSettings(services, { hasCompletedFirstRun }).catch(services.logger.logError);
+    }
     return { database, settings: { ...settings, hasCompletedFirstRun } };
   } catch (error) {
     await database.closeConnection();

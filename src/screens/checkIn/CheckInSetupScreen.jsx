@@ -55,7 +55,7 @@ export default function CheckInSetupScreen({ navigation, route }) {
   const header = <StackHeader title="Check-in setup" />;
   if (!hasLoaded(planQuery)) {
     return (
-      <Screen header={header}>
+      <Screen header={header} scrollRef={scrollRef}>
         <QueryFallback queries={[planQuery]} />
       </Screen>
     );
