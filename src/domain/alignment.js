@@ -155,3 +155,12 @@ export function getBodyBounds(photo, transform = IDENTITY_TRANSFORM) {
   const corners = xValues.flatMap((x) => yValues.map((y) => convertToFramePoint(photo, { x, y })));
   return getPointBounds(corners.map((corner) => transformPoint(transform, corner)));
 }
+
+/** Returns the athlete's height in frame coordinates, with an estimate of any cropped part. */
+export function getBodyHeight(photo) {
+  const { left, top, bottom } = photo.landmarks.bounds;
+  return getDistance(
+    convertToFramePoint(photo, { x: left, y: top }),
+    convertToFramePoint(photo, { x: left, y: bottom }),
+  );
+}

@@ -1,4 +1,10 @@
-import { convertToFramePoint, getCentroid, getDistance, matchMidpoints } from './alignment';
+import {
+  convertToFramePoint,
+  getBodyHeight,
+  getCentroid,
+  getDistance,
+  matchMidpoints,
+} from './alignment';
 
 export const FRAMING_PROMPTS = {
   stepIntoFrame: 'Step into the frame',
@@ -70,15 +76,6 @@ function canComeCloser(photo) {
   const hasTopMargin = isHeadCutOff(photo) || 0.5 - top < maxOffset;
   const hasBottomMargin = areFeetCutOff(photo) || bottom - 0.5 < maxOffset;
   return hasTopMargin && hasBottomMargin;
-}
-
-// It includes the estimated length of any part that is cut off.
-function getBodyHeight(photo) {
-  const { left, top, bottom } = photo.landmarks.bounds;
-  return getDistance(
-    convertToFramePoint(photo, { x: left, y: top }),
-    convertToFramePoint(photo, { x: left, y: bottom }),
-  );
 }
 
 // A part that the ghost also lacks is cut off on purpose.
