@@ -24,7 +24,7 @@ module.exports = defineConfig({
   workers: 3,
   reporter: 'list',
   use: {
-    baseURL: PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`,
+    baseURL: PREVIEW_URL ?? `http://127.0.0.1:${PREVIEW_PORT}`,
     viewport: { width: 390, height: 844 },
     actionTimeout: 30000,
     launchOptions: { executablePath: CHROMIUM_PATH ?? findChromium() },
@@ -36,5 +36,8 @@ module.exports = defineConfig({
   ],
   webServer: PREVIEW_URL
     ? undefined
-    : { command: `npx expo serve dev --port ${PREVIEW_PORT}`, port: PREVIEW_PORT },
+    : {
+        command: `npx http-server dev/dist -a 127.0.0.1 -p ${PREVIEW_PORT} --silent`,
+        port: PREVIEW_PORT,
+      },
 });

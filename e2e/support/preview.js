@@ -3,7 +3,7 @@ const { expect } = require('@playwright/test');
 /** Opens the preview with URL parameters such as { scenario: 'career' }. */
 async function openPreview(page, parameters = {}) {
   await page.goto(`/?${new URLSearchParams(parameters)}`);
-  await page.getByRole('heading').first().waitFor({ timeout: 120000 });
+  await page.getByRole('heading').first().waitFor({ timeout: 60000 });
 }
 
 /** A string name must match exactly. */

@@ -21,7 +21,8 @@ export default function PhotoTile({
   const styles = useStyles(createStyles);
   const content = (
     <>
-      <StoredImage path={photo.thumbnailUri ?? photo.fileUri} style={isDimmed && styles.dimmed} />
+      <StoredImage path={photo.thumbnailUri ?? photo.fileUri} />
+      {isDimmed && <View style={styles.shade} />}
       {Boolean(tag) && <PhotoTag title={tag} />}
       {isSelected && <View style={styles.selection} />}
       {children}
@@ -50,7 +51,7 @@ const createStyles = (colors) =>
       backgroundColor: colors.raised,
       overflow: 'hidden',
     },
-    dimmed: { opacity: 0.6 },
+    shade: { position: 'absolute', inset: 0, backgroundColor: colors.black, opacity: 0.25 },
     selection: {
       position: 'absolute',
       inset: 0,

@@ -1,5 +1,8 @@
+import { StyleSheet } from 'react-native';
 import AppText from './AppText';
 import Stack from './Stack';
+
+const LONG_TITLE_LENGTH = 19;
 
 /** The title of a tab. subtitle is text or an element; children are the actions on the right. */
 export default function TabHeader({ title, subtitle, children }) {
@@ -9,8 +12,8 @@ export default function TabHeader({ title, subtitle, children }) {
         <AppText
           variant="screenTitle"
           role="heading"
-          numberOfLines={2}
           maxFontSizeMultiplier={1.15}
+          style={title.length >= LONG_TITLE_LENGTH && styles.longTitle}
         >
           {title}
         </AppText>
@@ -26,3 +29,7 @@ export default function TabHeader({ title, subtitle, children }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  longTitle: { fontSize: 19, lineHeight: 24, letterSpacing: -0.3 },
+});
