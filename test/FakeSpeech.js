@@ -36,7 +36,9 @@ export class FakeSpeech {
       Promise.resolve().then(() => this.endRecognition('service-not-allowed'));
     }
     return () => {
-      this.listener = null;
+      if (this.listener === listener) {
+        this.listener = null;
+      }
     };
   }
 

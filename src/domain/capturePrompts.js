@@ -26,8 +26,9 @@ export const FAILURE_TEXTS = {
   },
 };
 
-const PHASE_PROMPTS = {
+export const PHASE_PROMPTS = {
   shooting: 'Hold it',
+  storing: 'Got it',
   done: 'Got it',
   paused: 'Paused',
   finishing: 'All done',

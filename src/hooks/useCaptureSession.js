@@ -7,7 +7,7 @@ import { selectSession, sessionClosed } from '../store/capture/captureSlice';
 import { openSession } from '../store/capture/sessionThunks';
 
 /** Runs the session while the screen is mounted, and leaves the screen when it has finished. */
-export function useCaptureSession(options) {
+export function useCaptureSession({ checkInId, isResuming, retakeOrderIndex }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { logger } = useServices();
@@ -22,8 +22,8 @@ export function useCaptureSession(options) {
   });
 
   const handleFinish = useEffectEvent(() => {
-    if (session.hasPhotos && !session.isSingleRetake) {
-      navigation.replace('SessionReview', { checkInId: session.checkInId });
+    if (session.shouldOpenReview) {
+      navigation.replace('SessionReview', { checkInId });
     } else {
       navigation.goBack();
     }
@@ -31,12 +31,13 @@ export function useCaptureSession(options) {
 
   useEffect(() => {
     const controller = new AbortController();
+    const options = { checkInId, isResuming, retakeOrderIndex };
     dispatch(openSession(options, controller.signal)).catch((error) => handleOpenError(error));
     return () => {
       controller.abort();
       dispatch(sessionClosed());
     };
-  }, [dispatch, options]);
+  }, [dispatch, checkInId, isResuming, retakeOrderIndex]);
 
   useEffect(() => {
     if (isFinished) {

@@ -6,7 +6,7 @@ import { resumeSession } from '../../store/capture/sessionThunks';
 import Button from '../ui/Button';
 import Stack from '../ui/Stack';
 
-export default function InterruptionActions({ needsCameraPermission }) {
+export default function InterruptionActions({ session }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { logger, system } = useServices();
@@ -14,6 +14,9 @@ export default function InterruptionActions({ needsCameraPermission }) {
     () => dispatch(resumeSession()),
     'Couldn’t start the camera. Try again.',
   );
+  const needsCameraPermission =
+    session.phase === 'failed' && session.failure === 'cameraPermission';
+  const exitTitle = session.isSingleRetake ? 'Cancel' : 'Finish later';
   return (
     <>
       {needsCameraPermission && (
@@ -24,7 +27,7 @@ export default function InterruptionActions({ needsCameraPermission }) {
         />
       )}
       <Stack isRow gap="md">
-        <Button title="Finish later" variant="secondary" isFilling onPress={navigation.goBack} />
+        <Button title={exitTitle} variant="secondary" isFilling onPress={navigation.goBack} />
         <Button title="Resume" icon="play" isFilling onPress={handleResume} />
       </Stack>
     </>

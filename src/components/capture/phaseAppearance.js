@@ -8,6 +8,7 @@ const APPEARANCES = {
   waiting: WAITING,
   counting: { title: 'Counting', icon: 'timer', color: 'warningSolid', textTone: 'white' },
   shooting: { title: 'Shooting', icon: 'camera', color: 'white', textTone: 'black' },
+  storing: DONE,
   done: DONE,
   finishing: DONE,
   finished: DONE,

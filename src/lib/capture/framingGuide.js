@@ -8,7 +8,9 @@ const REPEAT_INTERVAL_MS = 4000;
 
 /** Awaits onInstruction(id) for one instruction at a time, and resolves after 'good'. */
 export async function guideIntoFrame(services, { ghost, signal, onInstruction }) {
-  const ghostLandmarks = ghost && (await loadLandmarks(services, ghost));
+  // When the ghost's file is unreadable, the athlete is guided to the centre.
+  const ghostLandmarks =
+    ghost && (await loadLandmarks(services, ghost).catch(services.logger.logError));
   let previousInstruction = null;
   let announcement = null;
 

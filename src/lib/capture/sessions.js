@@ -70,7 +70,10 @@ export async function finishSession(services, { checkInId, slots }) {
     await removeCheckIn(services, checkInId);
     return false;
   }
-  await recordSessionProgress(services, { checkInId, nextOrderIndex: slots.length });
+  // The review does not depend on this write.
+  await recordSessionProgress(services, { checkInId, nextOrderIndex: slots.length }).catch(
+    services.logger.logError,
+  );
   return true;
 }
 

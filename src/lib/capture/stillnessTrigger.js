@@ -32,6 +32,17 @@ function detectPerson(services, signal) {
   });
 }
 
+/** Runs one detection, so that the pose models load before the athlete holds a pose. Never rejects. */
+export async function preloadPersonDetection(services, signal) {
+  try {
+    await detectPerson(services, signal);
+  } catch (error) {
+    if (!signal.aborted) {
+      services.logger.logError(error);
+    }
+  }
+}
+
 /**
  * Resolves once a person has been still for STILLNESS_DURATION_MS. Rejects when sampling fails.
  * Awaits onPresenceChange(hasPerson) when the frame becomes empty or occupied again.

@@ -12,22 +12,23 @@ import { useServices } from '../../context/ServicesContext';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useCaptureSession } from '../../hooks/useCaptureSession';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
-import { sessionFailed, sessionPaused } from '../../store/capture/captureSlice';
+import { cameraFailed, sessionPaused } from '../../store/capture/captureSlice';
 import { flipCamera } from '../../store/capture/sessionThunks';
+import { isSessionInterrupted } from '../../store/capture/sessionTransitions';
 
 export default function CaptureScreen({ route }) {
   const dispatch = useDispatch();
   const { logger } = useServices();
   const session = useCaptureSession(route.params);
   const previewHeight = useWindowDimensions().width / PHOTO_ASPECT_RATIO;
-  const isInterrupted = ['paused', 'failed'].includes(session?.phase);
+  const isInterrupted = isSessionInterrupted(session);
 
   useKeepAwake();
   useBackButton(() => dispatch(sessionPaused()), Boolean(session) && !isInterrupted);
 
   function handleCameraError(error) {
     logger.logError(error);
-    dispatch(sessionFailed('camera'));
+    dispatch(cameraFailed());
   }
 
   if (!session) {
@@ -43,13 +44,7 @@ export default function CaptureScreen({ route }) {
       <View style={[styles.previewArea, { height: previewHeight }]}>
         <Viewfinder session={session} height={previewHeight} onCameraError={handleCameraError} />
         <CaptureStatus session={session} previewHeight={previewHeight}>
-          {isInterrupted && (
-            <InterruptionActions
-              needsCameraPermission={
-                session.phase === 'failed' && session.failure === 'cameraPermission'
-              }
-            />
-          )}
+          {isInterrupted && <InterruptionActions session={session} />}
         </CaptureStatus>
       </View>
       <CaptureControls isInterrupted={isInterrupted} />

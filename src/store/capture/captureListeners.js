@@ -1,8 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { FAILURE_TEXTS } from '../../domain/capturePrompts';
+import { expireSession } from '../../lib/capture/sessions';
 import { libraryApi } from '../libraryApi';
+import { timeObserved } from '../lifecycleSlice';
 import { selectSettings } from '../settingsSlice';
 import { selectSession, sessionClosed, sessionFailed, sessionFinished } from './captureSlice';
+import { isSessionInterrupted } from './sessionTransitions';
 import {
   runCounting,
   runDone,
@@ -64,4 +67,17 @@ const cacheListener = {
   },
 };
 
-export const captureListeners = [phaseListener, cacheListener];
+// Capture stays open while the app is in the background, which can last longer than 24 h.
+const expiryListener = {
+  actionCreator: timeObserved,
+  async effect(_action, { dispatch, getState, extra: services }) {
+    if (!isSessionInterrupted(selectSession(getState()))) {
+      return;
+    }
+    if ((await expireSession(services)) && selectSession(getState())) {
+      dispatch(sessionFinished({ shouldOpenReview: false }));
+    }
+  },
+};
+
+export const captureListeners = [phaseListener, cacheListener, expiryListener];

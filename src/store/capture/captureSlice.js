@@ -1,52 +1,21 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { appBackgrounded, appDeactivated } from '../lifecycleSlice';
-
-// The state is null outside a session. The phases are:
-//   framing → waiting → counting → shooting → done → waiting … → finishing → finished
-// paused and failed interrupt any of them, and resume at the current pose.
+import {
+  advancePose,
+  applyCommand,
+  enterPhase,
+  failSession,
+  isSessionInterrupted,
+  startPositioning,
+} from './sessionTransitions';
 
 const FALLBACK_TRIGGERS = { voice: 'stillness', stillness: 'timer' };
-const ACTIVE_PHASES = ['framing', 'waiting', 'counting', 'shooting', 'done'];
-
-/** Each new stepId makes the capture listener cancel the running effect and start that of phase. */
-function enterPhase(session, phase) {
-  session.phase = phase;
-  session.stepId += 1;
-  session.framingInstruction = null;
-}
-
-function startPositioning(session) {
-  session.needsPositioning = true;
-  session.needsTriggerPrompt = true;
-  enterPhase(session, session.isFramingEnabled ? 'framing' : 'waiting');
-}
-
-function selectPose(session, orderIndex) {
-  session.orderIndex = orderIndex;
-  if (['framing', 'paused', 'failed'].includes(session.phase)) {
-    startPositioning(session);
-  } else {
-    enterPhase(session, 'waiting');
-  }
-}
-
-function advancePose(session) {
-  if (session.isSingleRetake || session.orderIndex === session.slots.length - 1) {
-    enterPhase(session, 'finishing');
-  } else {
-    selectPose(session, session.orderIndex + 1);
-  }
-}
 
 function pauseSession(session) {
-  if (session?.phase === 'done') {
-    advancePose(session);
-  }
-  if (ACTIVE_PHASES.includes(session?.phase)) {
-    enterPhase(session, 'paused');
-  }
+  applyCommand(session, 'pause');
 }
 
+/** The state is null outside a session. */
 export const captureSlice = createSlice({
   name: 'capture',
   initialState: null,
@@ -59,6 +28,8 @@ export const captureSlice = createSlice({
         shotNumber: null,
         failure: null,
         hasFallenBack: false,
+        isRetaking: false,
+        deferredCommands: [],
       };
       if (isResuming) {
         enterPhase(session, 'paused');
@@ -84,6 +55,10 @@ export const captureSlice = createSlice({
       }
     },
     triggerFailed(session) {
+      // Stillness fails only after its positioning delay, which the timer must not repeat.
+      if (session.trigger === 'stillness') {
+        session.needsPositioning = false;
+      }
       session.trigger = FALLBACK_TRIGGERS[session.trigger];
       session.hasFallenBack = true;
       session.needsTriggerPrompt = true;
@@ -96,31 +71,34 @@ export const captureSlice = createSlice({
     shotStarted(session, { payload: shotNumber }) {
       session.shotNumber = shotNumber;
     },
-    shotsStored: (session) => enterPhase(session, 'done'),
-    poseCompleted: advancePose,
-    poseSkipped: advancePose,
-    /** Before a pose's countdown has started, "retake" means the pose before it. */
-    retakeRequested(session) {
-      const isCurrentPose =
-        session.isSingleRetake ||
-        ['counting', 'shooting', 'done', 'failed', 'finishing'].includes(session.phase);
-      selectPose(session, isCurrentPose ? session.orderIndex : Math.max(0, session.orderIndex - 1));
+    /** Keeps stepId, because the effect that took the shots also stores them. */
+    shotsTaken(session) {
+      session.phase = 'storing';
     },
+    shotsStored(session) {
+      enterPhase(session, 'done');
+      for (const commandName of session.deferredCommands.splice(0)) {
+        applyCommand(session, commandName);
+      }
+    },
+    poseCompleted: advancePose,
+    poseSkipped: (session) => applyCommand(session, 'skip'),
+    retakeRequested: (session) => applyCommand(session, 'retake'),
     cameraFlipped(session, { payload: cameraFacing }) {
       session.cameraFacing = cameraFacing;
-      if (['framing', 'waiting', 'counting', 'shooting'].includes(session.phase)) {
+      applyCommand(session, 'reposition');
+    },
+    cameraFailed: (session) => applyCommand(session, 'failCamera'),
+    sessionPaused: pauseSession,
+    sessionResumed(session) {
+      if (isSessionInterrupted(session)) {
         startPositioning(session);
       }
     },
-    sessionPaused: pauseSession,
-    sessionResumed: startPositioning,
-    sessionFailed(session, { payload: failure }) {
-      session.failure = failure;
-      enterPhase(session, 'failed');
-    },
-    sessionEnded: (session) => enterPhase(session, 'finishing'),
-    sessionFinished(session, { payload: { hasPhotos } }) {
-      session.hasPhotos = hasPhotos;
+    sessionFailed: (session, { payload: failure }) => failSession(session, failure),
+    sessionEnded: (session) => applyCommand(session, 'end'),
+    sessionFinished(session, { payload: { shouldOpenReview } }) {
+      session.shouldOpenReview = shouldOpenReview;
       enterPhase(session, 'finished');
     },
   },
@@ -139,11 +117,13 @@ export const {
   countChanged,
   countdownFinished,
   shotStarted,
+  shotsTaken,
   shotsStored,
   poseCompleted,
   poseSkipped,
   retakeRequested,
   cameraFlipped,
+  cameraFailed,
   sessionPaused,
   sessionResumed,
   sessionFailed,

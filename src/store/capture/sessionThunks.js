@@ -8,6 +8,7 @@ import {
   sessionOpened,
   sessionResumed,
 } from './captureSlice';
+import { isSessionInterrupted } from './sessionTransitions';
 
 /** Resolves with { checkInId }, or { blockedReason }: 'camera', 'microphone' or 'lowStorage'. */
 export function beginCheckIn({ showId, trigger }) {
@@ -54,7 +55,7 @@ export function openSession({ checkInId, isResuming, retakeOrderIndex }, signal)
 export function resumeSession() {
   return async (dispatch, getState, { camera }) => {
     const isGranted = await camera.requestPermission();
-    if (selectSession(getState())) {
+    if (isSessionInterrupted(selectSession(getState()))) {
       dispatch(isGranted ? sessionResumed() : sessionFailed('cameraPermission'));
     }
   };

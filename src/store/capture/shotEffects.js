@@ -1,13 +1,19 @@
-import { FAILURE_TEXTS, getCurrentSlot, getPrompt } from '../../domain/capturePrompts';
+import {
+  FAILURE_TEXTS,
+  getCurrentSlot,
+  getPrompt,
+  PHASE_PROMPTS,
+} from '../../domain/capturePrompts';
 import { finishSession } from '../../lib/capture/sessions';
 import { storeShots, takeBurst } from '../../lib/capture/shots';
-import { waitForDuration } from '../../utils/async';
+import { throwIfAborted, waitForDuration } from '../../utils/async';
 import {
   countChanged,
   countdownFinished,
   poseCompleted,
   sessionFinished,
   shotsStored,
+  shotsTaken,
   shotStarted,
 } from './captureSlice';
 
@@ -35,11 +41,20 @@ export async function runCounting({ services, session, signal, dispatch }) {
 
 export async function runShooting({ services, session, signal, dispatch }) {
   const { burstCount, checkInId, isSingleRetake, orderIndex, slots } = session;
+  if (burstCount > 1) {
+    startSpeaking(services, PHASE_PROMPTS.shooting);
+  }
   const shots = await takeBurst(services, {
     burstCount,
     signal,
     onShotStart: (shotNumber) => dispatch(shotStarted(shotNumber)),
   });
+  throwIfAborted(signal);
+  // The athlete is released from the pose before the write starts.
+  dispatch(shotsTaken());
+  startSpeaking(services, PHASE_PROMPTS.storing);
+  services.haptics.playSuccess().catch(services.logger.logError);
+
   const nextOrderIndex = isSingleRetake ? slots.length : orderIndex + 1;
   await storeShots(services, {
     checkInId,
@@ -51,16 +66,21 @@ export async function runShooting({ services, session, signal, dispatch }) {
   return shotsStored();
 }
 
-export async function runDone({ services, session, phrase, signal }) {
-  services.haptics.playSuccess().catch(services.logger.logError);
-  startSpeaking(services, getPrompt(session, phrase));
+export async function runDone({ signal }) {
   await waitForDuration(DONE_BANNER_MS, signal);
   return poseCompleted();
 }
 
 export async function runFinishing({ services, session, phrase }) {
   startSpeaking(services, getPrompt(session, phrase));
-  return sessionFinished({ hasPhotos: await finishSession(services, session) });
+  try {
+    const isKept = await finishSession(services, session);
+    return sessionFinished({ shouldOpenReview: isKept && !session.isSingleRetake });
+  } catch (error) {
+    // Every shot is already stored, and Home offers the check-in again.
+    services.logger.logError(error);
+    return sessionFinished({ shouldOpenReview: false });
+  }
 }
 
 export function runPaused({ services, session, phrase }) {

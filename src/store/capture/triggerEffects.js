@@ -3,7 +3,7 @@ import { FRAMING_PROMPTS, getFramingInstruction } from '../../domain/framing';
 import { guideIntoFrame } from '../../lib/capture/framingGuide';
 import { recordSessionProgress } from '../../lib/capture/sessions';
 import { speakPrompt } from '../../lib/capture/speakPrompt';
-import { waitForStillness } from '../../lib/capture/stillnessTrigger';
+import { preloadPersonDetection, waitForStillness } from '../../lib/capture/stillnessTrigger';
 import { waitForVoiceCommand } from '../../lib/capture/voiceTrigger';
 import { assertFreeSpace } from '../../lib/library/storage';
 import { throwIfAborted, waitForDuration } from '../../utils/async';
@@ -30,6 +30,18 @@ const VOICE_ACTIONS = {
   interrupted: sessionPaused,
 };
 
+/** Rejects on low storage. The pose is called without waiting for its index to be stored. */
+async function preparePose({ services, session, signal }) {
+  const { checkInId, isSingleRetake, orderIndex } = session;
+  await assertFreeSpace(services);
+  throwIfAborted(signal);
+  if (!isSingleRetake) {
+    recordSessionProgress(services, { checkInId, nextOrderIndex: orderIndex }).catch(
+      services.logger.logError,
+    );
+  }
+}
+
 function announceInstruction({ services, signal, dispatch }, instruction) {
   dispatch(framingInstructed(instruction));
   return speakPrompt(services, FRAMING_PROMPTS[instruction], signal);
@@ -47,6 +59,7 @@ export async function runFraming(context) {
     });
   }
 
+  await preparePose(context);
   try {
     await Promise.race([runGuide(), waitForDuration(FRAMING_TIMEOUT_MS, signal)]);
     return framingFinished({ isPositioned: true });
@@ -75,7 +88,7 @@ async function runTimerTrigger(context) {
 }
 
 async function runStillnessTrigger(context) {
-  const { services, signal, dispatch } = context;
+  const { services, session, signal, dispatch } = context;
 
   async function handlePresenceChange(hasPerson) {
     if (hasPerson) {
@@ -85,6 +98,9 @@ async function runStillnessTrigger(context) {
     }
   }
 
+  if (session.needsPositioning) {
+    preloadPersonDetection(services, signal);
+  }
   await waitForPoseChange(context);
   await waitForStillness(services, { signal, onPresenceChange: handlePresenceChange });
   return triggerFired();
@@ -98,13 +114,7 @@ const TRIGGER_EFFECTS = {
 
 export async function runWaiting(context) {
   const { services, session, phrase, signal } = context;
-  await assertFreeSpace(services);
-  if (!session.isSingleRetake) {
-    await recordSessionProgress(services, {
-      checkInId: session.checkInId,
-      nextOrderIndex: session.orderIndex,
-    });
-  }
+  await preparePose(context);
   await speakPrompt(services, getPoseCall(session, phrase), signal);
   try {
     return await TRIGGER_EFFECTS[session.trigger](context);
