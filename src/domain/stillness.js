@@ -5,10 +5,10 @@ export const LUMA_GRID_SIZE = { width: 24, height: 32 };
 
 // In luminance levels, 0 to 255.
 const FLAT_FRAME_MAX_DEVIATION = 1.5;
-// In standard deviations of the frame's luminance.
-const CELL_CHANGE_THRESHOLD = 0.6;
-// An arm covers about 2% of the grid at three metres; the sway of a held pose changes fewer cells.
-const STILL_MAX_CHANGED_FRACTION = 0.015;
+// In standard deviations of the frame's luminance. Sway changes many cells by less than this.
+const CELL_CHANGE_THRESHOLD = 0.8;
+// An arm covers about 2% of the grid at three metres.
+const STILL_MAX_CHANGED_FRACTION = 0.01;
 
 /**
  * Converts a luminance grid to standard scores, which cancels a uniform exposure change.
