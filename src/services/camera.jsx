@@ -6,7 +6,9 @@ import { createDeferred, runWithTimeout } from '../utils/async';
 
 const SAMPLE_PICTURE_SIZE = '640x480';
 const READY_TIMEOUT_MS = 5000;
-const CAPTURE_TIMEOUT_MS = 8000;
+const PHOTO_TIMEOUT_MS = 8000;
+// Shorter than the shortest countdown, so that a stalled sample never delays the photo.
+const SAMPLE_TIMEOUT_MS = 2500;
 
 // Neither sets exif or skipProcessing, which skip pixel rotation on Android.
 const PHOTO_OPTIONS = { quality: 0.9 };
@@ -17,22 +19,32 @@ export function createCamera() {
   const captureMutex = new Mutex();
   let cameraView = null;
   let readiness = createDeferred();
+  let isReady = false;
 
   function setCameraView(view) {
     cameraView = view;
   }
 
-  function resetReadiness() {
-    readiness = createDeferred();
+  function handleCameraReady() {
+    isReady = true;
+    readiness.resolve();
   }
 
-  function takePicture(options) {
+  // A pending promise is kept, because a capture can be waiting for it.
+  function resetReadiness() {
+    if (isReady) {
+      isReady = false;
+      readiness = createDeferred();
+    }
+  }
+
+  function takePicture(options, timeoutMs) {
     return captureMutex.runExclusive(async () => {
       // On Android, a capture that starts before the camera is bound never settles.
       await runWithTimeout(readiness.promise, READY_TIMEOUT_MS, 'onCameraReady');
       const { uri, width, height } = await runWithTimeout(
         cameraView.takePictureAsync(options),
-        CAPTURE_TIMEOUT_MS,
+        timeoutMs,
         'takePictureAsync',
       );
       return { uri, width, height };
@@ -56,7 +68,7 @@ export function createCamera() {
         mirror={false}
         animateShutter={false}
         pictureSize={isSampling ? SAMPLE_PICTURE_SIZE : undefined}
-        onCameraReady={() => readiness.resolve()}
+        onCameraReady={handleCameraReady}
         onMountError={({ message }) => onError(new Error(`Camera mount failed: ${message}`))}
         style={StyleSheet.absoluteFill}
       />
@@ -66,7 +78,7 @@ export function createCamera() {
   return {
     Preview: CameraPreview,
     requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
-    takePhoto: () => takePicture(PHOTO_OPTIONS),
-    sampleFrame: () => takePicture(SAMPLE_OPTIONS),
+    takePhoto: () => takePicture(PHOTO_OPTIONS, PHOTO_TIMEOUT_MS),
+    sampleFrame: () => takePicture(SAMPLE_OPTIONS, SAMPLE_TIMEOUT_MS),
   };
 }

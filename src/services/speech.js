@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { VOICE_COMMANDS } from '../domain/voicePhrase';
 
 const ON_DEVICE_MIN_ANDROID_API = 33;
+const START_TIMEOUT_MS = 5000;
 
 // The default category follows the silent switch, and the recognizer's default mode is quiet.
 const PLAYBACK_CATEGORY = {
@@ -44,26 +45,29 @@ async function getRecognitionSupport() {
 
 /**
  * Starts one recognition session and returns the function that stops it. Calls
- * onResult({ transcript, isFinal }), then onEnd with 'ended' or the library's error code.
+ * onResult({ transcript, isFinal }), then onEnd with 'ended', 'start-timeout' or the library's
+ * error code.
  */
-function startListening(phrase, { onResult, onEnd }) {
+function startListening(phrase, { onResult, onEnd }, isOnDevice) {
+  const startTimerId = setTimeout(() => onEnd('start-timeout'), START_TIMEOUT_MS);
   let subscriptions = [];
   let isStopped = false;
   let hasStarted = false;
 
   async function startRecognizer() {
     // requiresOnDeviceRecognition alone falls back to a server where no local model exists.
-    const support = await getRecognitionSupport();
+    const isAllowed = await isOnDevice();
     if (isStopped) {
       return;
     }
-    if (support !== 'available') {
+    if (!isAllowed) {
       onEnd('service-not-allowed');
       return;
     }
     const listeners = {
       start() {
         hasStarted = true;
+        clearTimeout(startTimerId);
       },
       // Until 'start', a result or an end belongs to the previous, aborted session.
       result: ({ results, isFinal }) =>
@@ -88,6 +92,7 @@ function startListening(phrase, { onResult, onEnd }) {
 
   return function stopListening() {
     isStopped = true;
+    clearTimeout(startTimerId);
     if (subscriptions.length > 0) {
       subscriptions.splice(0).forEach((subscription) => subscription.remove());
       Recognizer.abort();
@@ -96,11 +101,31 @@ function startListening(phrase, { onResult, onEnd }) {
 }
 
 export function createSpeech() {
+  let onDeviceLanguageTag = null;
+  let stopCount = 0;
+
+  // The check binds a service on Android, during which the athlete's phrase would not be heard.
+  async function isOnDevice() {
+    const languageTag = getLanguageTag();
+    if (onDeviceLanguageTag !== languageTag && (await getRecognitionSupport()) === 'available') {
+      onDeviceLanguageTag = languageTag;
+    }
+    return onDeviceLanguageTag === languageTag;
+  }
+
+  /** Resolves with false when a later call has superseded this one. */
+  async function stopSpeaking() {
+    stopCount += 1;
+    const expectedStopCount = stopCount;
+    await ExpoSpeech.stop();
+    return stopCount === expectedStopCount;
+  }
+
   return {
-    listen: startListening,
+    listen: (phrase, listener) => startListening(phrase, listener, isOnDevice),
     getRecognitionSupport,
     requestPermission: async () => (await Camera.requestMicrophonePermissionsAsync()).granted,
-    stopSpeaking: () => ExpoSpeech.stop(),
+    stopSpeaking,
 
     async downloadRecognitionModel() {
       await Recognizer.androidTriggerOfflineModelDownload({ locale: getLanguageTag() });
@@ -117,7 +142,9 @@ export function createSpeech() {
 
     /** Interrupts the current utterance, because expo-speech would queue text behind it. */
     async speak(text) {
-      await ExpoSpeech.stop();
+      if (!(await stopSpeaking())) {
+        return;
+      }
       await new Promise((resolve, reject) => {
         ExpoSpeech.speak(String(text), {
           // Android passes language to Locale(String), which does not parse a region.
