@@ -15,3 +15,13 @@ export const THUMBNAIL_LONG_EDGE = 480;
 export const FREE_CHECK_IN_COUNT = 4;
 export const FREE_SHOW_COUNT = 1;
 export const PREMIUM_OFFLINE_DAYS = 7;
+
+export const TIMELAPSE_SIZE = { width: 1080, height: 1440 };
+export const TIMELAPSE_FRAME_SECONDS = { min: 0.2, max: 2, step: 0.1, initial: 0.5 };
+export const TIMELAPSE_MIN_FRAME_COUNT = 2;
+
+export const IMPORT_MAX_PHOTO_COUNT = 200;
+export const IMPORT_LONG_EDGE = 4096;
+
+export const BACKUP_MAX_ENTRY_COUNT = 200000;
+export const BACKUP_REMINDER_CHECK_IN_COUNT = 4;

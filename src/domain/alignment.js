@@ -1,8 +1,11 @@
+import { PHOTO_ASPECT_RATIO } from '../constants/theme';
+import { getMean } from './numbers';
+
 // A photo is { width, height, landmarks }. It is drawn contain-fitted and centred in a 3:4 frame.
 // Frame coordinates have their origin at the centre, y downwards and the frame's height as unit.
 // A transform scales and rotates (clockwise radians) about the origin and then shifts by dx, dy.
 
-export const FRAME_ASPECT_RATIO = 3 / 4;
+export const FRAME_ASPECT_RATIO = PHOTO_ASPECT_RATIO;
 export const IDENTITY_TRANSFORM = Object.freeze({ scale: 1, rotate: 0, dx: 0, dy: 0 });
 
 // Only the midpoint of each pair is fitted: fitting widths would cancel the change being tracked.
@@ -19,10 +22,6 @@ const MAX_RESIDUAL_PER_BODY_HEIGHT = 0.025;
 const MAX_SCALE = 4;
 const MAX_ROTATION_RADIANS = Math.PI / 6;
 const WHOLE_PHOTO_BOUNDS = { left: 0, top: 0, right: 1, bottom: 1 };
-
-function getMean(values) {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
 
 export function getCentroid(points) {
   return { x: getMean(points.map(({ x }) => x)), y: getMean(points.map(({ y }) => y)) };

@@ -19,3 +19,9 @@ export function collapseWhitespace(text) {
 export function isSameName(firstName, secondName) {
   return firstName.toLowerCase() === secondName.toLowerCase();
 }
+
+/** Returns "412 MB" or "1.2 GB", and at least "1 MB". */
+export function formatByteCount(byteCount) {
+  const megabytes = Math.max(1, Math.round(byteCount / 1e6));
+  return megabytes < 1000 ? `${megabytes} MB` : `${(megabytes / 1000).toFixed(1)} GB`;
+}

@@ -2,13 +2,9 @@ import { useRef, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
 
-/**
- * Returns [runAction, isBusy]. A call made while the action is running is ignored, so a double tap
- * acts once. A rejection is logged and shown as a toast with failureMessage.
- */
-export function useAsyncAction(action, failureMessage) {
+/** A call made while the action is running is ignored, so a double tap acts once. */
+function useExclusiveAction(action, onError) {
   const { logger } = useServices();
-  const showToast = useToast();
   const isRunningRef = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
 
@@ -22,7 +18,7 @@ export function useAsyncAction(action, failureMessage) {
       await action(...parameters);
     } catch (error) {
       logger.logError(error);
-      showToast({ message: failureMessage, tone: 'danger' });
+      onError(error);
     } finally {
       isRunningRef.current = false;
       setIsBusy(false);
@@ -30,4 +26,17 @@ export function useAsyncAction(action, failureMessage) {
   }
 
   return [runAction, isBusy];
+}
+
+/** Returns [runAction, isBusy]. A rejection is logged and shown as a toast with failureMessage. */
+export function useAsyncAction(action, failureMessage) {
+  const showToast = useToast();
+  return useExclusiveAction(action, () => showToast({ message: failureMessage, tone: 'danger' }));
+}
+
+/** Returns [runAction, { error, clearError }], for a failure that the caller explains in a dialog. */
+export function useFallibleAction(action) {
+  const [error, setError] = useState(null);
+  const [runAction] = useExclusiveAction(action, setError);
+  return [runAction, { error, clearError: () => setError(null) }];
 }

@@ -1,9 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
+import { waitForDuration } from '../utils/async';
+
+// One frame, in which React can draw before the next synchronous Skia call.
+const RENDER_DELAY_MS = 16;
 
 /**
- * Runs one long operation for a ProgressDialog. runTask(operation) calls
- * operation({ signal, onProgress }) and returns its result, or null if it rejects after
- * cancelTask() or unmounting. progress is null while no task runs.
+ * Runs one long operation for a ProgressDialog. runTask(operation) calls operation(task) and returns
+ * its result, or null if it rejects after cancelTask() or unmounting. task is { signal,
+ * reportProgress, onProgress }. Awaiting reportProgress(fraction) yields to rendering and rejects
+ * after a cancellation; onProgress(fraction) is for the events of native work. progress is null
+ * while no task runs.
  */
 export function useProgressTask() {
   const controllerRef = useRef(null);
@@ -14,9 +20,15 @@ export function useProgressTask() {
   async function runTask(operation) {
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
-    setProgress(0);
+
+    function reportProgress(fraction) {
+      setProgress(fraction);
+      return waitForDuration(RENDER_DELAY_MS, signal);
+    }
+
     try {
-      return await operation({ signal, onProgress: setProgress });
+      await reportProgress(0);
+      return await operation({ signal, reportProgress, onProgress: setProgress });
     } catch (error) {
       if (signal.aborted) {
         return null;

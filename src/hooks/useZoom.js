@@ -48,6 +48,13 @@ export function useZoom({ width, height }) {
     });
     const drag = Gesture.Pan()
       .averageTouches(true)
+      // Without zoom, a drag belongs to the enclosing scroll view or pager.
+      .manualActivation(true)
+      .onTouchesMove((_event, stateManager) => {
+        if (scale.get() > 1) {
+          stateManager.activate();
+        }
+      })
       .onChange(({ changeX, changeY }) => {
         offsetX.set(clampOffset(offsetX.get() + changeX, width, scale.get()));
         offsetY.set(clampOffset(offsetY.get() + changeY, height, scale.get()));

@@ -6,3 +6,14 @@ export class CodedError extends Error {
     this.code = code;
   }
 }
+
+/** Returns operation(), and gives `code` to any error of it that is not a CodedError yet. */
+export async function runWithErrorCode(code, operation) {
+  try {
+    return await operation();
+  } catch (error) {
+    throw error instanceof CodedError
+      ? error
+      : new CodedError(code, error.message, { cause: error });
+  }
+}

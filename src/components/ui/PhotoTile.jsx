@@ -1,15 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { PHOTO_ASPECT_RATIO, RADIUS } from '../../constants/theme';
 import { useStyles } from '../../context/ThemeContext';
+import FileImage from './FileImage';
 import PhotoTag from './PhotoTag';
 import StoredImage from './StoredImage';
 import Touchable from './Touchable';
 
 export const TILE_GAP = 6;
 
-/** A 3:4 thumbnail. It shows the original only until the photo's thumbnail has been created. */
+/** A 3:4 tile of the file at uri or of photo's thumbnail, or its original until that exists. */
 export default function PhotoTile({
   photo,
+  uri,
   label,
   tag,
   isSelected = false,
@@ -21,7 +23,7 @@ export default function PhotoTile({
   const styles = useStyles(createStyles);
   const content = (
     <>
-      <StoredImage path={photo.thumbnailUri ?? photo.fileUri} />
+      {uri ? <FileImage uri={uri} /> : <StoredImage path={photo.thumbnailUri ?? photo.fileUri} />}
       {isDimmed && <View style={styles.shade} />}
       {Boolean(tag) && <PhotoTag title={tag} />}
       {isSelected && <View style={styles.selection} />}

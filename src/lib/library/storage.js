@@ -1,14 +1,9 @@
 import { FREE_SPACE_MARGIN_BYTES } from '../../constants/limits';
-import { PHOTO_DIRECTORY, TEMPORARY_DIRECTORY } from '../../constants/storagePaths';
+import { PHOTO_DIRECTORY } from '../../constants/storagePaths';
 import { CodedError } from '../../utils/CodedError';
 
 export function getPhotoPath(photoId) {
   return `${PHOTO_DIRECTORY}/${photoId}.jpg`;
-}
-
-/** Returns the URI of a unique directory in the cache. It is deleted at the next launch. */
-export function createTemporaryDirectoryUri({ files, ids }) {
-  return files.getCacheUri(`${TEMPORARY_DIRECTORY}/${ids.createId()}`);
 }
 
 /** Throws a CodedError with code 'lowStorage' unless requiredBytes and the margin are free. */
@@ -25,13 +20,15 @@ export async function assertFreeSpace({ files }, requiredBytes = 0) {
 }
 
 /**
- * Moves each { uri, path } file to its path in the document directory, then runs
- * writeRows(transaction). A row therefore never precedes its file. On failure, the moved files are deleted.
+ * Moves each { uri, path } file to its path in the document directory, or copies it if it has
+ * isSourceKept, then runs writeRows(transaction). A row therefore never precedes its file.
+ * On failure, the new files are deleted.
  */
 export async function commitFiles({ database, files, logger }, newFiles, writeRows) {
   try {
-    for (const { uri, path } of newFiles) {
-      await files.moveFile(uri, files.getDocumentUri(path));
+    for (const { uri, path, isSourceKept } of newFiles) {
+      const targetUri = files.getDocumentUri(path);
+      await (isSourceKept ? files.copyFile(uri, targetUri) : files.moveFile(uri, targetUri));
     }
     return await database.runTransaction(writeRows);
   } catch (error) {

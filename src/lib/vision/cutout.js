@@ -18,16 +18,22 @@ const MAX_CUTOUT_EDGE = 2048;
 /**
  * Writes the athlete of the photo at sourceUri to targetUri as a transparent PNG with the photo's
  * aspect ratio. Returns false, and writes nothing, when the photo shows no person.
+ * Awaits onProgress(fraction), if given, between its steps.
  */
-export function createCutout(services, { sourceUri, targetUri }) {
+export function createCutout(services, { sourceUri, targetUri, onProgress }) {
   return runInDisposalScope(async (track) => {
     const image = track(await decodeScaledImageFile(services, sourceUri, MAX_CUTOUT_EDGE));
+    await onProgress?.(0.15);
     const estimate = await findPerson(services, image, PHOTO_VIEWS);
     if (!estimate) {
       return false;
     }
+    await onProgress?.(0.35);
     const { estimates } = await refinePose(services, image, estimate);
-    await writePng(services, track(await renderCutout(services, image, estimates)), targetUri);
+    await onProgress?.(0.55);
+    const cutout = track(await renderCutout(services, image, estimates));
+    await onProgress?.(0.9);
+    await writePng(services, cutout, targetUri);
     return true;
   });
 }

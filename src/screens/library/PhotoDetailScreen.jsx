@@ -1,4 +1,6 @@
 import { useEffect, useState } from 'react';
+import Backdrop from '../../components/cutout/Backdrop';
+import BackdropPicker from '../../components/cutout/BackdropPicker';
 import PhotoActions from '../../components/library/PhotoActions';
 import PhotoPager from '../../components/library/PhotoPager';
 import AppText from '../../components/ui/AppText';
@@ -11,14 +13,17 @@ import StoredImage from '../../components/ui/StoredImage';
 import { formatSlotName } from '../../domain/poses';
 import { useCheckInCaption } from '../../hooks/useCheckInCaption';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useSettings } from '../../hooks/useSettings';
 import { useListKeepersInfiniteQuery } from '../../store/photoEndpoints';
 
 /** route.params.criteria selects the keepers to swipe through; see listKeepers. */
 export default function PhotoDetailScreen({ navigation, route }) {
+  const { backdropId } = useSettings();
   const getCaption = useCheckInCaption();
   const query = usePagedQuery(useListKeepersInfiniteQuery(route.params.criteria));
   const { items: photos, loadMore } = query;
   const [photoId, setPhotoId] = useState(route.params.photoId);
+  const [prefersCutout, setPrefersCutout] = useState(false);
   const index = photos.findIndex((candidate) => candidate.id === photoId);
   const photo = photos[index];
   const needsNextPage = !photo || index >= photos.length - 2;
@@ -40,6 +45,24 @@ export default function PhotoDetailScreen({ navigation, route }) {
     } else {
       navigation.goBack();
     }
+  }
+
+  function isShownAsCutout(candidate) {
+    return prefersCutout && candidate.cutoutUri !== null;
+  }
+
+  function renderPhoto(pagePhoto) {
+    const isCutout = isShownAsCutout(pagePhoto);
+    return (
+      <>
+        {isCutout && <Backdrop backdropId={backdropId} />}
+        <StoredImage
+          path={isCutout ? pagePhoto.cutoutUri : pagePhoto.fileUri}
+          label={`${formatSlotName(pagePhoto)}, ${isCutout ? 'cut out' : 'full size'}`}
+          allowDownscaling={pagePhoto !== photo}
+        />
+      </>
+    );
   }
 
   if (!photo) {
@@ -77,7 +100,12 @@ export default function PhotoDetailScreen({ navigation, route }) {
           onPress={() => selectIndex(index + 1)}
         />
       </Stack>
-      <PhotoActions photo={photo} onDeleted={handleDeleted} />
+      <PhotoActions
+        photo={photo}
+        isCutout={isShownAsCutout(photo)}
+        onCutoutChange={setPrefersCutout}
+        onDeleted={handleDeleted}
+      />
     </Stack>
   );
   return (
@@ -90,10 +118,9 @@ export default function PhotoDetailScreen({ navigation, route }) {
         photos={photos}
         index={index}
         onIndexChange={selectIndex}
-        renderPhoto={(pagePhoto) => (
-          <StoredImage path={pagePhoto.fileUri} label={`${formatSlotName(pagePhoto)}, full size`} />
-        )}
+        renderPhoto={renderPhoto}
       />
+      {isShownAsCutout(photo) && <BackdropPicker />}
     </Screen>
   );
 }
