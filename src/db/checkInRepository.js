@@ -54,12 +54,12 @@ export async function getUnfinishedCheckIn(database) {
   );
 }
 
-/** Returns saved check-ins, latest first. Every option is optional; toDate is inclusive. */
-export async function listSavedCheckIns(database, { showId, toDate, limit = -1, offset = 0 }) {
+/** Returns saved check-ins, latest first. Every option is optional. */
+export async function listSavedCheckIns(database, { showId, localDate, limit = -1, offset = 0 }) {
   const filter = createFilter({
     'status = ?': 'saved',
     'checkIns.showId = ?': showId,
-    'localDate <= ?': toDate,
+    'localDate = ?': localDate,
   });
   const rows = await database.queryRows(
     `${SELECT_CHECK_INS} WHERE ${filter.sql}

@@ -17,7 +17,7 @@ function parseKeeper(row) {
   return parseCheckInContext(parsePhoto(row));
 }
 
-function createKeeperFilter({ showId, checkInId, poseId, slotIndex, fromDate, toDate }) {
+function createKeeperFilter({ showId, checkInId, poseId, slotIndex, fromDate, toDate, before }) {
   return createFilter({
     'status = ?': 'saved',
     'isKeeper = ?': true,
@@ -27,10 +27,14 @@ function createKeeperFilter({ showId, checkInId, poseId, slotIndex, fromDate, to
     'slotIndex = ?': slotIndex,
     'localDate >= ?': fromDate,
     'localDate <= ?': toDate,
+    'checkIns.date < ?': before,
   });
 }
 
-/** Returns keepers, latest check-in first. Every option is optional; dates are inclusive. */
+/**
+ * Returns keepers, latest check-in first. Every option is optional. fromDate and toDate are
+ * inclusive dates; before is an exclusive instant.
+ */
 export async function listKeepers(
   database,
   { isOldestFirst = false, limit = -1, offset = 0, ...criteria },

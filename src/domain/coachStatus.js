@@ -1,0 +1,93 @@
+import { object, string } from 'yup';
+import { collapseWhitespace, formatCount } from './text';
+
+export const ATHLETE_NAME_MAX_LENGTH = 60;
+
+export const COACH_DETAILS_SCHEMA = object({
+  athleteName: string().transform((text) => collapseWhitespace(text)),
+  email: string()
+    .trim()
+    .matches(/^[^\s@,;]+@[^\s@,;]+\.[^\s@,;]+$/, {
+      message: 'Enter an address like coach@example.com.',
+      excludeEmptyString: true,
+    }),
+});
+
+export function isFolderConnected({ method, folderState }) {
+  return method === 'folder' && folderState !== 'disconnected';
+}
+
+/** Returns the { title, tone } badge of one check-in. "Shared" does not claim delivery. */
+export function getCheckInStatus(link, checkInId) {
+  if (link.pendingCheckInIds.includes(checkInId)) {
+    return { title: 'Pending', tone: 'warning' };
+  }
+  if (link.uploadedCheckInIds.includes(checkInId)) {
+    return { title: 'In folder', tone: 'success' };
+  }
+  return link.emailedCheckInIds.includes(checkInId)
+    ? { title: 'Shared', tone: 'success' }
+    : { title: 'Not sent', tone: 'secondary' };
+}
+
+/** Returns the banner for the queue, or null. `action` is 'reconnect', 'retry', 'send' or null. */
+export function getQueueNotice({ link, isOnline, syncStatus }) {
+  const pendingText = formatCount(link.pendingCheckInIds.length, 'check-in');
+  const isFolder = link.method === 'folder';
+  if (isFolder && link.folderState === 'broken') {
+    return {
+      icon: 'unlink-outline',
+      tone: 'danger',
+      title: 'Coach folder is out of reach',
+      message: 'Pick it again to keep syncing. Nothing is lost.',
+      action: 'reconnect',
+    };
+  }
+  if (link.pendingCheckInIds.length === 0) {
+    return null;
+  }
+  if (isFolder && link.folderState === 'disconnected') {
+    return {
+      icon: 'folder-open-outline',
+      tone: 'warning',
+      title: 'No coach folder connected',
+      message: `${pendingText} will go out once you pick one.`,
+      action: 'reconnect',
+    };
+  }
+  if (!isOnline || (isFolder && syncStatus === 'offline')) {
+    const message = `${pendingText} will ${isFolder ? 'go out' : 'be ready to send'} when you reconnect.`;
+    return {
+      icon: 'cloud-offline-outline',
+      tone: 'warning',
+      title: 'You’re offline',
+      message,
+      action: 'retry',
+    };
+  }
+  if (!isFolder) {
+    return {
+      icon: 'mail-outline',
+      tone: 'accent',
+      title: 'Ready to send',
+      message: `${pendingText} for your coach.`,
+      action: 'send',
+    };
+  }
+  if (syncStatus === 'failed') {
+    return {
+      icon: 'alert-circle-outline',
+      tone: 'warning',
+      title: 'Couldn’t copy to the folder',
+      message: `${pendingText} will be tried again. Check your free space.`,
+      action: 'retry',
+    };
+  }
+  return {
+    icon: 'cloud-upload-outline',
+    tone: 'accent',
+    title: 'Sending to your coach',
+    message: `${pendingText} on the way to the folder.`,
+    action: null,
+  };
+}

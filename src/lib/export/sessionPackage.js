@@ -1,0 +1,64 @@
+import { getCheckIn } from '../../db/checkInRepository';
+import { formatFullDate } from '../../domain/dates';
+import { formatReportTitle, formatSummary, getPhotoFileName } from '../../domain/sessionSummary';
+import { joinDetails } from '../../domain/text';
+import { runInSharedDirectory } from '../library/temporaryFiles';
+import { writeContactSheet } from './contactSheet';
+import { loadSessionReport } from './sessionReport';
+
+// Leaves room for the summary within a 15 MB e-mail.
+const IMAGES_MAX_BYTES = 14.5e6;
+const PHOTO_LONG_EDGES = [2400, 1800, 1350, 1000, 750];
+const PHOTO_QUALITY = 0.85;
+
+/** Writes the photo, without metadata, at the largest size that fits maxBytes. */
+async function writePhoto({ files, images }, { sourceUri, targetUri, maxBytes }) {
+  for (const maxLongEdge of PHOTO_LONG_EDGES) {
+    const { uri } = await images.encodeJpeg(sourceUri, { maxLongEdge, quality: PHOTO_QUALITY });
+    await files.moveFile(uri, targetUri);
+    if ((await files.getFileSize(targetUri)) <= maxBytes) {
+      return;
+    }
+  }
+  throw new Error(`Cannot reduce ${sourceUri} to maxBytes ${maxBytes}`);
+}
+
+/** Writes the contact sheet, keepers and summary to directoryUri. Returns { uris, subject, message }. */
+export async function writeSessionPackage(
+  services,
+  { checkInId, settings, directoryUri, reportProgress },
+) {
+  const { database, files } = services;
+  const report = await loadSessionReport(services, await getCheckIn(database, checkInId), settings);
+  const contactSheetUri = `${directoryUri}/${report.filePrefix}_00-contact-sheet.jpg`;
+  await writeContactSheet(services, report, contactSheetUri);
+
+  const maxBytes =
+    (IMAGES_MAX_BYTES - (await files.getFileSize(contactSheetUri))) / report.poses.length;
+  const photoUris = [];
+  for (const { photo } of report.poses) {
+    await reportProgress((photoUris.length + 1) / (report.poses.length + 1));
+    const targetUri = `${directoryUri}/${getPhotoFileName(report, photo)}`;
+    await writePhoto(services, {
+      sourceUri: files.getDocumentUri(photo.fileUri),
+      targetUri,
+      maxBytes,
+    });
+    photoUris.push(targetUri);
+  }
+
+  const message = formatSummary(report);
+  const summaryUri = `${directoryUri}/${report.filePrefix}_summary.txt`;
+  await files.writeText(summaryUri, message);
+  await reportProgress(1);
+  const subject = joinDetails(formatReportTitle(report), formatFullDate(report.checkIn.localDate));
+  return { uris: [contactSheetUri, ...photoUris, summaryUri], subject, message };
+}
+
+/** Opens the share sheet with the package. Resolves with 'shared', 'dismissed' or 'unknown'. */
+export function shareSessionPackage(services, { email, ...options }) {
+  return runInSharedDirectory(services, async (directoryUri) => {
+    const sessionPackage = await writeSessionPackage(services, { ...options, directoryUri });
+    return services.sharing.shareFiles({ ...sessionPackage, email });
+  });
+}
