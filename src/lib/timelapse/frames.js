@@ -1,0 +1,119 @@
+import { TIMELAPSE_SIZE } from '../../constants/limits';
+import { THEMES } from '../../constants/theme';
+import { composeTransforms, fitAlignment, IDENTITY_TRANSFORM } from '../../domain/alignment';
+import { getCropTransform } from '../../domain/comparison';
+import { formatWeight } from '../../domain/measurements';
+import { formatPrepStage } from '../../domain/prep';
+import { joinDetails } from '../../domain/text';
+import { runInDisposalScope } from '../graphics/disposal';
+import { getContainRect, getImageSize } from '../graphics/geometry';
+import { decodeImageFile, writeJpeg } from '../graphics/imageFiles';
+import { decodePhoto } from '../graphics/photoDecoding';
+import { drawImageInRect, renderImage } from '../graphics/render';
+import { createPaint, drawText, measureText } from '../graphics/text';
+import { ensureCutout } from '../library/derivedFiles';
+import { loadLandmarks } from '../library/landmarks';
+import { drawBackdrop } from '../vision/cutout';
+
+const { colors } = THEMES.photo;
+
+// Larger than the frame, because alignment can enlarge the photo.
+const SOURCE_LONG_EDGE = 1920;
+const CAPTION = { margin: 36, padding: 24, height: 80, radius: 20, size: 40, baseline: 54 };
+
+async function getFrameTransform(services, photo, referencePhoto) {
+  const reference = { ...referencePhoto, landmarks: await loadLandmarks(services, referencePhoto) };
+  const transform = fitAlignment(reference, {
+    ...photo,
+    landmarks: await loadLandmarks(services, photo),
+  });
+  return transform ? composeTransforms(transform, getCropTransform(reference)) : IDENTITY_TRANSFORM;
+}
+
+/**
+ * Returns { transform, cutoutPath } for the preview and the video. cutoutPath is null unless
+ * hasCutout is set and succeeds. A photo that cannot be aligned is shown whole.
+ */
+export async function prepareFrame(services, { photo, referencePhoto, isAligned, hasCutout }) {
+  const frame = { photo, transform: IDENTITY_TRANSFORM, cutoutPath: null };
+  try {
+    if (isAligned) {
+      frame.transform = await getFrameTransform(services, photo, referencePhoto);
+    }
+    if (hasCutout) {
+      frame.cutoutPath = await ensureCutout(services, { photoId: photo.id });
+    }
+  } catch (error) {
+    services.logger.logError(error);
+  }
+  return frame;
+}
+
+export function formatFrameCaption({ show, localDate, weight }, units) {
+  return joinDetails(formatPrepStage(show, localDate), formatWeight(weight, units));
+}
+
+function drawTransformedImage(canvas, image, { scale, rotate, dx, dy }) {
+  const { width, height } = TIMELAPSE_SIZE;
+  canvas.save();
+  canvas.translate(width / 2 + dx * height, height / 2 + dy * height);
+  canvas.rotate((rotate * 180) / Math.PI, 0, 0);
+  canvas.scale(scale, scale);
+  drawImageInRect(
+    canvas,
+    image,
+    getContainRect(getImageSize(image), { x: -width / 2, y: -height / 2, width, height }),
+  );
+  canvas.restore();
+}
+
+function drawCaption(context, caption, typeface) {
+  const { margin, padding, height, radius, size, baseline } = CAPTION;
+  const textWidth = measureText(context, caption, { typeface, size });
+  const rect = context.skia.XYWHRect(
+    margin,
+    TIMELAPSE_SIZE.height - margin - height,
+    textWidth + 2 * padding,
+    height,
+  );
+  context.canvas.drawRRect(
+    context.skia.RRectXY(rect, radius, radius),
+    createPaint(context, colors.photoTag),
+  );
+  drawText(context, caption, {
+    x: rect.x + padding,
+    y: rect.y + baseline,
+    typeface,
+    size,
+    color: colors.white,
+    maxWidth: textWidth,
+  });
+}
+
+/** Writes a result of prepareFrame to uri as an opaque JPEG of TIMELAPSE_SIZE. */
+export function writeFrame(
+  services,
+  { photo, transform, cutoutPath },
+  { backdropId, caption, uri },
+) {
+  const { files, graphics } = services;
+  return runInDisposalScope(async (track) => {
+    const image = track(
+      cutoutPath
+        ? await decodeImageFile(services, files.getDocumentUri(cutoutPath))
+        : await decodePhoto(services, files.getDocumentUri(photo.fileUri), SOURCE_LONG_EDGE),
+    );
+    const frameImage = await renderImage(services, TIMELAPSE_SIZE, async (context) => {
+      if (cutoutPath) {
+        drawBackdrop(context, backdropId, TIMELAPSE_SIZE);
+      } else {
+        context.canvas.clear(context.skia.Color(colors.background));
+      }
+      drawTransformedImage(context.canvas, image, transform);
+      if (caption) {
+        drawCaption(context, caption, await graphics.loadTypeface('bold'));
+      }
+    });
+    await writeJpeg(services, track(frameImage), uri);
+  });
+}
