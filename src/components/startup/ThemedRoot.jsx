@@ -4,10 +4,8 @@ import { useColorScheme } from 'react-native';
 import { THEMES } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { ThemeContext } from '../../context/ThemeContext';
-import OverlayHost from '../ui/OverlayHost';
-import ToastHost from '../ui/ToastHost';
 
-/** Provides the theme, toasts and overlays. appearance is 'system', 'light' or 'dark'. */
+/** Provides the theme. appearance is 'system', 'light' or 'dark'. */
 export default function ThemedRoot({ appearance, children }) {
   const { logger, system } = useServices();
   const systemScheme = useColorScheme();
@@ -21,9 +19,7 @@ export default function ThemedRoot({ appearance, children }) {
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-      <ToastHost>
-        <OverlayHost>{children}</OverlayHost>
-      </ToastHost>
+      {children}
     </ThemeContext>
   );
 }

@@ -1,3 +1,4 @@
+import RestoreButton from '../../components/backup/RestoreButton';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
@@ -13,14 +14,23 @@ const NEWER_VERSION_TEXT = {
 const UNREADABLE_TEXT = {
   icon: 'alert-circle-outline',
   title: 'Couldn’t open your library',
-  message: 'Nothing was changed or deleted. Check that your phone has free space, then try again.',
+  message:
+    'Nothing was changed or deleted. Check that your phone has free space, then try again or restore a backup.',
 };
 
 export default function StartupFailureScreen({ error }) {
   const restartApp = useRestartApp();
   const text = error.code === 'newerVersion' ? NEWER_VERSION_TEXT : UNREADABLE_TEXT;
   return (
-    <Screen hasGlow footer={<Button title="Try again" icon="refresh" onPress={restartApp} />}>
+    <Screen
+      hasGlow
+      footer={
+        <>
+          <Button title="Try again" icon="refresh" onPress={restartApp} />
+          <RestoreButton />
+        </>
+      }
+    >
       <EmptyState tone="warning" {...text} />
     </Screen>
   );

@@ -1,0 +1,10 @@
+import { Platform } from 'react-native';
+
+export class FakeScreenPrivacy {
+  blocksScreenshots = Platform.OS === 'android';
+  isCoverEnabled = false;
+
+  async setCoverEnabled(isEnabled) {
+    this.isCoverEnabled = isEnabled;
+  }
+}

@@ -1,0 +1,59 @@
+import { useServices } from '../../context/ServicesContext';
+import { formatShortDate, getLocalDate } from '../../domain/dates';
+import { formatByteCount, joinDetails } from '../../domain/text';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useSaveSettings, useSettings } from '../../hooks/useSettings';
+import AppLockRow from '../privacy/AppLockRow';
+import Row from '../ui/Row';
+import RowGroup from '../ui/RowGroup';
+import SwitchRow from '../ui/SwitchRow';
+import BackupFlow from './BackupFlow';
+import RestoreFlow from './RestoreFlow';
+
+export default function DataSettings() {
+  const currentDate = useCurrentDate();
+  const { screenPrivacy } = useServices();
+  const { lastBackupAt, lastBackupBytes, isSwitcherCoverEnabled } = useSettings();
+  const saveSettings = useSaveSettings();
+  const backupCaption = lastBackupAt
+    ? joinDetails(
+        `Last backup ${formatShortDate(getLocalDate(lastBackupAt), currentDate)}`,
+        lastBackupBytes && formatByteCount(lastBackupBytes),
+      )
+    : 'No backup yet';
+
+  return (
+    <RowGroup>
+      <BackupFlow
+        renderTrigger={(startBackup) => (
+          <Row
+            icon="archive-outline"
+            title="Back up"
+            caption={backupCaption}
+            onPress={startBackup}
+          />
+        )}
+      />
+      <RestoreFlow
+        renderTrigger={(startRestore) => (
+          <Row
+            icon="refresh-outline"
+            title="Restore"
+            caption="From a backup file"
+            onPress={startRestore}
+          />
+        )}
+      />
+      <AppLockRow />
+      <SwitchRow
+        icon="eye-off-outline"
+        title="Hide in app switcher"
+        caption={
+          screenPrivacy.blocksScreenshots ? 'Also blocks screenshots' : 'Blurs the app’s preview'
+        }
+        isOn={isSwitcherCoverEnabled}
+        onChange={(isOn) => saveSettings({ isSwitcherCoverEnabled: isOn })}
+      />
+    </RowGroup>
+  );
+}
