@@ -36,6 +36,10 @@ export class FakeFiles {
     return this.getEntry(uri);
   }
 
+  async readHeader(uri, byteCount) {
+    return this.getEntry(uri).slice(0, byteCount);
+  }
+
   async readText(uri) {
     return new TextDecoder().decode(this.getEntry(uri));
   }
@@ -62,6 +66,10 @@ export class FakeFiles {
 
   async hasDirectory(uri) {
     return this.listUris(uri).length > 0;
+  }
+
+  async getDirectorySize(uri) {
+    return this.listUris(uri).reduce((sum, fileUri) => sum + this.getEntry(fileUri).length, 0);
   }
 
   async createDirectory() {}

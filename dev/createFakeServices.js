@@ -1,4 +1,7 @@
 import { FakeSpeech } from '../test/FakeSpeech';
+import { FakeAppLock } from './FakeAppLock';
+import { FakeArchive } from './FakeArchive';
+import { FakeBackupPicker } from './FakeBackupPicker';
 import { FakeBilling } from './FakeBilling';
 import { FakeCamera } from './FakeCamera';
 import { FakeClock } from './FakeClock';
@@ -12,6 +15,7 @@ import { FakeLogger } from './FakeLogger';
 import { FakeMediaLibrary } from './FakeMediaLibrary';
 import { FakeNetwork } from './FakeNetwork';
 import { FakePhotoPicker } from './FakePhotoPicker';
+import { FakeScreenPrivacy } from './FakeScreenPrivacy';
 import { FakeSharing } from './FakeSharing';
 import { FakeSqlite } from './FakeSqlite';
 import { FakeSystem } from './FakeSystem';
@@ -21,6 +25,9 @@ export function createFakeServices({ files, samples }) {
   const clock = new FakeClock();
   const network = new FakeNetwork();
   return {
+    appLock: new FakeAppLock(),
+    archive: new FakeArchive({ files }),
+    backupPicker: new FakeBackupPicker({ files }),
     billing: new FakeBilling({ clock }),
     camera: new FakeCamera({ files, samples }),
     clock,
@@ -37,6 +44,7 @@ export function createFakeServices({ files, samples }) {
     network,
     photoPicker: new FakePhotoPicker({ files }),
     samples,
+    screenPrivacy: new FakeScreenPrivacy(),
     sharing: new FakeSharing({ files }),
     speech: new FakeSpeech(),
     sqlite: new FakeSqlite({ files }),

@@ -2,7 +2,10 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import SessionSharingHost from './components/coach/SessionSharingHost';
+import AppLockGate from './components/privacy/AppLockGate';
 import ErrorBoundary from './components/startup/ErrorBoundary';
+import FeedbackHosts from './components/startup/FeedbackHosts';
 import ThemedRoot from './components/startup/ThemedRoot';
 import { RestartContext } from './context/RestartContext';
 import { ServicesContext } from './context/ServicesContext';
@@ -34,7 +37,9 @@ export default function App({ services }) {
             )}
             {error && (
               <ThemedRoot appearance="system">
-                <StartupFailureScreen error={error} />
+                <FeedbackHosts>
+                  <StartupFailureScreen error={error} />
+                </FeedbackHosts>
               </ThemedRoot>
             )}
           </ServicesContext>
@@ -49,7 +54,13 @@ function RunningApp() {
   return (
     <ErrorBoundary fallback={<CrashScreen />}>
       <ThemedRoot appearance={appearance}>
-        <RootNavigator />
+        <AppLockGate>
+          <FeedbackHosts>
+            <SessionSharingHost>
+              <RootNavigator />
+            </SessionSharingHost>
+          </FeedbackHosts>
+        </AppLockGate>
       </ThemedRoot>
     </ErrorBoundary>
   );

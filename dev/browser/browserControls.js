@@ -3,6 +3,7 @@ import { readSettings } from '../../src/lib/settings/settings';
 import { DEFAULT_FREE_BYTES } from '../FakeFiles';
 import { createChoices, createToggle } from '../panel/controls';
 import { createBillingSection, createCoachFolderSection } from '../panel/sharedSections';
+import { createFileSection } from './fileControls';
 
 const LOW_FREE_BYTES = 50e6;
 
@@ -26,7 +27,16 @@ function createAthleteSection(services) {
   };
 }
 
-function createPhoneSection({ camera, clock, files, mediaLibrary, network, speech, system }) {
+function createPhoneSection({
+  appLock,
+  camera,
+  clock,
+  files,
+  mediaLibrary,
+  network,
+  speech,
+  system,
+}) {
   function reopenApp() {
     system.setAppState('background');
     system.setAppState('active');
@@ -44,6 +54,7 @@ function createPhoneSection({ camera, clock, files, mediaLibrary, network, speec
       createToggle('Refuse microphone', speech, 'isPermissionGranted', [true, false]),
       createToggle('Refuse Photos', mediaLibrary, 'isPermissionGranted', [true, false]),
       { title: 'Fail recognition', onPress: () => speech.endRecognition('service-not-allowed') },
+      createToggle('Fail unlock', appLock, 'shouldSucceed', [true, false]),
       createToggle('Fail camera', camera, 'shouldFailPhotos'),
       createToggle('Fail sampling', camera, 'shouldFailSamples'),
       createToggle('Fill the disk', files, 'freeBytes', [DEFAULT_FREE_BYTES, LOW_FREE_BYTES]),
@@ -87,5 +98,6 @@ export function createBrowserSections(services) {
     createPhoneSection,
     createBillingSection,
     createCoachFolderSection,
+    createFileSection,
   ].map((createSection) => createSection(services));
 }

@@ -1,8 +1,12 @@
+import { readCoachLink } from '../../src/lib/coach/coachLink';
 import { readSettings } from '../../src/lib/settings/settings';
+import { createVideoPlayer } from '../../src/services/videoPlayer';
+import { createViewCapture } from '../../src/services/viewCapture';
 import { createFakeServices } from '../createFakeServices';
 import { loadScenario, SCENARIOS } from '../sampleData/scenarios';
 import { BrowserFiles } from './BrowserFiles';
 import { BrowserImages } from './BrowserImages';
+import { BrowserPhotoPicker } from './BrowserPhotoPicker';
 import { BrowserSamples } from './BrowserSamples';
 import { BrowserSpeech } from './BrowserSpeech';
 import { BrowserVideoEncoder } from './BrowserVideoEncoder';
@@ -16,6 +20,10 @@ async function prepareStorage(services, scenario) {
   if (!scenario) {
     await services.files.loadStoredFiles();
     services.billing.setPremium((await readSettings(services)).premium);
+    if ((await readCoachLink(services)).directoryName) {
+      await services.coachFolder.connect();
+      await services.coachFolder.ensureFolder();
+    }
     return;
   }
   await loadScenario(services, scenario);
@@ -35,9 +43,12 @@ export async function createBrowserServices(parameters) {
     graphics: createBrowserGraphics(),
     images: new BrowserImages({ files }),
     logger: { logError: (error) => console.warn(error) },
+    photoPicker: new BrowserPhotoPicker({ files, samples }),
     poseModels: createBrowserPoseModels(),
     speech: new BrowserSpeech(),
     videoEncoder: new BrowserVideoEncoder({ files }),
+    videoPlayer: createVideoPlayer(),
+    viewCapture: createViewCapture(),
   };
   if (parameters.get('camera') === 'webcam') {
     services.camera = createWebcam({ files });

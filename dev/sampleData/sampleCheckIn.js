@@ -1,7 +1,7 @@
-import { THUMBNAIL_DIRECTORY } from '../../src/constants/storagePaths';
 import { insertCheckIn } from '../../src/db/checkInRepository';
 import { insertPhoto } from '../../src/db/photoRepository';
 import { createLocalInstant, formatInstant } from '../../src/domain/dates';
+import { getThumbnailPath } from '../../src/domain/paths';
 import { createDefaultPlan, getEnabledSlots } from '../../src/domain/sessionPlan';
 import { getPhotoPath } from '../../src/lib/library/storage';
 import { getSampleName } from './sampleNames';
@@ -40,7 +40,7 @@ export async function insertSampleCheckIn(
       slotIndex: photos.filter((other) => other.poseId === poseId).length,
       orderIndex,
       fileUri: getPhotoPath(id),
-      thumbnailUri: `${THUMBNAIL_DIRECTORY}/${id}.jpg`,
+      thumbnailUri: getThumbnailPath(getPhotoPath(id)),
       ...samples.size,
       isKeeper: true,
       burstIndex: 0,

@@ -7,7 +7,10 @@ import { useSettings } from '../hooks/useSettings';
 import CaptureScreen from '../screens/checkIn/CaptureScreen';
 import CheckInSetupScreen from '../screens/checkIn/CheckInSetupScreen';
 import SessionReviewScreen from '../screens/checkIn/SessionReviewScreen';
+import CoachSharingScreen from '../screens/coach/CoachSharingScreen';
+import CompareScreen from '../screens/compare/CompareScreen';
 import FirstRunScreen from '../screens/firstRun/FirstRunScreen';
+import PhotoImportScreen from '../screens/import/PhotoImportScreen';
 import CheckInDetailScreen from '../screens/library/CheckInDetailScreen';
 import CheckInEditScreen from '../screens/library/CheckInEditScreen';
 import PhotoDetailScreen from '../screens/library/PhotoDetailScreen';
@@ -17,6 +20,7 @@ import AboutScreen from '../screens/settings/AboutScreen';
 import VoicePhraseScreen from '../screens/settings/VoicePhraseScreen';
 import ArchivedShowsScreen from '../screens/shows/ArchivedShowsScreen';
 import ShowFormScreen from '../screens/shows/ShowFormScreen';
+import TimelapseScreen from '../screens/timelapse/TimelapseScreen';
 import PhotoScreenLayout from './PhotoScreenLayout';
 import TabNavigator from './TabNavigator';
 
@@ -46,6 +50,8 @@ export default function RootNavigator() {
               <Stack.Screen name="SessionReview" component={SessionReviewScreen} />
               <Stack.Screen name="CheckInDetail" component={CheckInDetailScreen} />
               <Stack.Screen name="CheckInEdit" component={CheckInEditScreen} />
+              <Stack.Screen name="PhotoImport" component={PhotoImportScreen} />
+              <Stack.Screen name="CoachSharing" component={CoachSharingScreen} />
               <Stack.Screen name="MeasurementLog" component={MeasurementLogScreen} />
               <Stack.Screen name="ShowForm" component={ShowFormScreen} />
               <Stack.Screen name="ArchivedShows" component={ArchivedShowsScreen} />
@@ -65,6 +71,8 @@ export default function RootNavigator() {
                   options={{ gestureEnabled: false, animation: 'fade' }}
                 />
                 <Stack.Screen name="PhotoDetail" component={PhotoDetailScreen} />
+                <Stack.Screen name="Compare" component={CompareScreen} />
+                <Stack.Screen name="Timelapse" component={TimelapseScreen} />
               </Stack.Group>
             </>
           ) : (

@@ -1,4 +1,7 @@
 import { randomUUID } from 'expo-crypto';
+import { createAppLock } from './appLock';
+import { createArchive } from './archive';
+import { createBackupPicker } from './backupPicker';
 import { createBilling } from './billing';
 import { createCamera } from './camera';
 import { createCloudBackup } from './cloudBackup';
@@ -14,14 +17,20 @@ import { createMediaLibrary } from './mediaLibrary';
 import { createNetwork } from './network';
 import { createPhotoPicker } from './photoPicker';
 import { createPoseModels } from './poseModels';
+import { createScreenPrivacy } from './screenPrivacy';
 import { createSharing } from './sharing';
 import { createSpeech } from './speech';
 import { createSqlite } from './sqlite';
 import { createSystem } from './system';
 import { createVideoEncoder } from './videoEncoder';
+import { createVideoPlayer } from './videoPlayer';
+import { createViewCapture } from './viewCapture';
 
 export function createDeviceServices() {
   return {
+    appLock: createAppLock(),
+    archive: createArchive(),
+    backupPicker: createBackupPicker(),
     billing: createBilling(),
     camera: createCamera(),
     clock: { getNow: () => Date.now() },
@@ -40,10 +49,13 @@ export function createDeviceServices() {
     network: createNetwork(),
     photoPicker: createPhotoPicker(),
     poseModels: createPoseModels(),
+    screenPrivacy: createScreenPrivacy(),
     sharing: createSharing(),
     speech: createSpeech(),
     sqlite: createSqlite(),
     system: createSystem(),
     videoEncoder: createVideoEncoder(),
+    videoPlayer: createVideoPlayer(),
+    viewCapture: createViewCapture(),
   };
 }

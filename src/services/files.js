@@ -32,6 +32,15 @@ export function createFiles() {
     writeText: async (uri, text) => prepareTargetFile(uri).write(text),
     deleteFile: async (uri) => deleteIfPresent(new File(uri)),
 
+    async readHeader(uri, byteCount) {
+      const handle = new File(uri).open();
+      try {
+        return handle.readBytes(byteCount);
+      } finally {
+        handle.close();
+      }
+    },
+
     async copyFile(sourceUri, targetUri) {
       const source = new File(sourceUri);
       const target = prepareTargetFile(targetUri);
@@ -50,6 +59,7 @@ export function createFiles() {
     },
 
     hasDirectory: async (uri) => new Directory(uri).exists,
+    getDirectorySize: async (uri) => new Directory(uri).size ?? 0,
     createDirectory: async (uri) => new Directory(uri).create(CREATE_OPTIONS),
     deleteDirectory: async (uri) => deleteIfPresent(new Directory(uri)),
 

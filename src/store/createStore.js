@@ -1,31 +1,36 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { captureListeners } from './capture/captureListeners';
 import { captureSlice } from './capture/captureSlice';
+import { createCoachListeners } from './coach/coachListeners';
+import { coachSlice } from './coach/coachSlice';
 import { libraryApi } from './libraryApi';
 import { currentDateListener, lifecycleSlice } from './lifecycleSlice';
 import { maintenanceListeners } from './maintenanceListeners';
 import { premiumListeners } from './premium';
+import { privacyListeners, privacySlice } from './privacySlice';
 import { settingsSlice } from './settingsSlice';
 
-const SLICES = [libraryApi, lifecycleSlice, settingsSlice, captureSlice];
-const LISTENERS = [
-  currentDateListener,
-  ...maintenanceListeners,
-  ...captureListeners,
-  ...premiumListeners,
-];
+const SLICES = [libraryApi, lifecycleSlice, settingsSlice, captureSlice, coachSlice, privacySlice];
 
 /** Thunks, listeners and endpoints receive services as their extra argument. */
-export function createStore(services, settings) {
+export function createStore(services, { settings, coachLink }) {
   const listenerMiddleware = createListenerMiddleware({
     extra: services,
     onError: (error) => services.logger.logError(error),
   });
-  LISTENERS.forEach((listener) => listenerMiddleware.startListening(listener));
+  const listeners = [
+    currentDateListener,
+    ...privacyListeners,
+    ...maintenanceListeners,
+    ...captureListeners,
+    ...premiumListeners,
+    ...createCoachListeners(),
+  ];
+  listeners.forEach((listener) => listenerMiddleware.startListening(listener));
 
   return configureStore({
     reducer: combineSlices(...SLICES),
-    preloadedState: { settings },
+    preloadedState: { settings, coach: { ...coachSlice.getInitialState(), link: coachLink } },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },

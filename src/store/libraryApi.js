@@ -1,6 +1,15 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 
-export const ALL_TAGS = ['Show', 'Plan', 'Pose', 'CheckIn', 'Photo', 'Metric', 'Measurement'];
+const TAG_TYPES = [
+  'Show',
+  'Alignment',
+  'Plan',
+  'Pose',
+  'CheckIn',
+  'Photo',
+  'Metric',
+  'Measurement',
+];
 
 /** Tags of a query that returns check-ins or keepers, which include their show and weight. */
 export const CHECK_IN_TAGS = ['Show', 'CheckIn', 'Photo', 'Measurement'];
@@ -18,7 +27,7 @@ async function runOperation(operation, { extra: services }) {
 /** The cache over the database. Each feature injects its own endpoints. */
 export const libraryApi = createApi({
   baseQuery: runOperation,
-  tagTypes: ALL_TAGS,
+  tagTypes: TAG_TYPES,
   endpoints: () => ({}),
 });
 

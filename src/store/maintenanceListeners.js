@@ -1,4 +1,4 @@
-import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import { isAnyOf } from '@reduxjs/toolkit';
 import { listPhotosWithoutThumbnail } from '../db/photoRepository';
 import { expireSession } from '../lib/capture/sessions';
 import { deleteQueuedFiles } from '../lib/library/deletion';
@@ -9,11 +9,8 @@ import { appStarted, timeObserved } from './lifecycleSlice';
 
 const THUMBNAILS_PER_REFRESH = 24;
 
-/** Dispatch after inserting photos outside a capture session, to create their thumbnails. */
-export const photosAdded = createAction('photos/photosAdded');
-
 const thumbnailListener = {
-  matcher: isAnyOf(appStarted, photosAdded, sessionOpened, sessionClosed),
+  matcher: isAnyOf(appStarted, sessionOpened, sessionClosed),
   async effect(
     _action,
     { cancelActiveListeners, dispatch, getState, pause, signal, extra: services },

@@ -1,5 +1,6 @@
 import { listKeepers, listKeeperSlots } from '../db/keeperQueries';
 import { setKeeper } from '../db/photoRepository';
+import { saveDrafts } from '../lib/import/photoImport';
 import { removePhoto } from '../lib/library/deletion';
 import {
   callOperation,
@@ -22,6 +23,10 @@ export const photoEndpoints = libraryApi.injectEndpoints({
       providesTags: ['CheckIn', 'Photo'],
     }),
     setKeeper: build.mutation({ query: callRepository(setKeeper), invalidatesTags: ['Photo'] }),
+    saveDrafts: build.mutation({
+      query: callOperation(saveDrafts),
+      invalidatesTags: ['CheckIn', 'Photo'],
+    }),
     removePhoto: build.mutation({ query: callOperation(removePhoto), invalidatesTags: ['Photo'] }),
   }),
 });
@@ -30,5 +35,6 @@ export const {
   useListKeepersInfiniteQuery,
   useListKeeperSlotsQuery,
   useSetKeeperMutation,
+  useSaveDraftsMutation,
   useRemovePhotoMutation,
 } = photoEndpoints;

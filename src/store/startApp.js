@@ -1,4 +1,5 @@
 import { clearAllListeners } from '@reduxjs/toolkit';
+import { discardCachedFiles } from '../lib/library/temporaryFiles';
 import { openLibrary } from '../lib/startup/openLibrary';
 import { createStore } from './createStore';
 import { appBackgrounded, appDeactivated, appForegrounded, appStarted } from './lifecycleSlice';
@@ -11,9 +12,10 @@ const APP_STATE_ACTIONS = {
 
 /** Opens the library and starts the store. Returns { services, store, stopApp }. */
 export async function startApp(deviceServices) {
-  const { database, settings } = await openLibrary(deviceServices);
+  const { database, ...storedState } = await openLibrary(deviceServices);
   const services = { ...deviceServices, database };
-  const store = createStore(services, settings);
+  await discardCachedFiles(services);
+  const store = createStore(services, storedState);
   const unsubscribe = services.system.subscribeToAppState((appState) => {
     if (appState in APP_STATE_ACTIONS) {
       store.dispatch(APP_STATE_ACTIONS[appState]());

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { APP_ICON_IMAGE, LINEUP_IMAGE } from '../../data/artwork';
+import RestoreButton from '../backup/RestoreButton';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Row from '../ui/Row';
@@ -11,7 +12,15 @@ import Stack from '../ui/Stack';
 
 export default function WelcomeStep({ onContinue }) {
   return (
-    <Screen hasGlow footer={<Button title="Get started" onPress={onContinue} />}>
+    <Screen
+      hasGlow
+      footer={
+        <>
+          <Button title="Get started" onPress={onContinue} />
+          <RestoreButton />
+        </>
+      }
+    >
       <Stack isRow gap="sm" style={styles.brand}>
         <Image source={APP_ICON_IMAGE} style={styles.icon} />
         <AppText variant="pushedTitle">Quarter Turn</AppText>
@@ -29,7 +38,7 @@ export default function WelcomeStep({ onContinue }) {
         <Row
           icon="git-compare-outline"
           title="See what changed"
-          caption="Aligned photos and numbers, week by week."
+          caption="Aligned photos and weekly numbers."
         />
         <Row
           icon="lock-closed-outline"

@@ -1,3 +1,4 @@
+import { DEFAULT_BACKDROP_ID } from '../../constants/backdrops';
 import { DEFAULT_VOICE_PHRASE } from '../../domain/voicePhrase';
 
 const SETTINGS_KEY = 'settings';
@@ -8,7 +9,7 @@ export const DEFAULT_SETTINGS = {
   voicePhrase: DEFAULT_VOICE_PHRASE,
   appearance: 'system',
   athleteName: '',
-  backdropId: null,
+  backdropId: DEFAULT_BACKDROP_ID,
   premium: false,
   premiumCheckedAt: null,
   latestObservedAt: null,

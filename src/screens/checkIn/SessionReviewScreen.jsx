@@ -1,3 +1,4 @@
+import SessionShareButtons from '../../components/coach/SessionShareButtons';
 import CheckInFallback from '../../components/library/CheckInFallback';
 import CheckInFields from '../../components/review/CheckInFields';
 import ShotReview from '../../components/review/ShotReview';
@@ -6,6 +7,7 @@ import Button from '../../components/ui/Button';
 import DiscardDialog from '../../components/ui/DiscardDialog';
 import { hasLoaded } from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
+import Stack from '../../components/ui/Stack';
 import StackHeader from '../../components/ui/StackHeader';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
@@ -20,11 +22,12 @@ export default function SessionReviewScreen({ navigation, route }) {
     route.params.checkInId,
   );
 
-  const [handleSave, isSaving] = useAsyncAction(async () => {
+  const [handleSave, isSaving] = useAsyncAction(async (shareCheckIn) => {
     if (await submitCheckIn()) {
       haptics.playSuccess().catch(logger.logError);
       showToast({ message: 'Check-in saved.' });
       navigation.goBack();
+      shareCheckIn?.(checkIn.id);
     }
   }, 'Couldn’t save. Your photos are kept, so try again.');
 
@@ -37,11 +40,14 @@ export default function SessionReviewScreen({ navigation, route }) {
       <Badge title={formatPrepStage(checkIn.show, checkIn.localDate)} />
     </StackHeader>
   );
+  const footer = (
+    <Stack isRow gap="sm">
+      <Button title="Save" icon="checkmark" isFilling isBusy={isSaving} onPress={handleSave} />
+      <SessionShareButtons onShare={handleSave} />
+    </Stack>
+  );
   return (
-    <Screen
-      header={header}
-      footer={<Button title="Save" icon="checkmark" isBusy={isSaving} onPress={handleSave} />}
-    >
+    <Screen header={header} footer={footer}>
       <CheckInFields control={control} metrics={metrics} />
       <ShotReview checkIn={checkIn} />
       <DiscardDialog

@@ -1,3 +1,5 @@
+import BackupReminder from '../../components/backup/BackupReminder';
+import QueueBanner from '../../components/coach/QueueBanner';
 import CheckInSection from '../../components/home/CheckInSection';
 import CountdownCard from '../../components/home/CountdownCard';
 import FreeCheckInsBadge from '../../components/premium/FreeCheckInsBadge';
@@ -9,10 +11,11 @@ import { formatLongDate } from '../../domain/dates';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useGetActiveShowQuery } from '../../store/showEndpoints';
 
-export default function HomeScreen() {
+export default function HomeScreen({ navigation }) {
   const currentDate = useCurrentDate();
   const showQuery = useGetActiveShowQuery();
   const show = showQuery.data;
+  const queueBanner = <QueueBanner onReconnect={() => navigation.navigate('CoachSharing')} />;
 
   if (!hasLoaded(showQuery)) {
     return (
@@ -29,11 +32,15 @@ export default function HomeScreen() {
       {show ? (
         <>
           <CountdownCard show={show} />
-          <CheckInSection show={show} />
+          <CheckInSection show={show}>{queueBanner}</CheckInSection>
         </>
       ) : (
-        <NoShowState />
+        <>
+          {queueBanner}
+          <NoShowState />
+        </>
       )}
+      <BackupReminder />
     </Screen>
   );
 }

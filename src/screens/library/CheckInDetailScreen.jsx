@@ -1,12 +1,15 @@
 import { useState } from 'react';
+import SessionShareButtons from '../../components/coach/SessionShareButtons';
 import CheckInFallback from '../../components/library/CheckInFallback';
 import CheckInPhotoGrid from '../../components/library/CheckInPhotoGrid';
 import CheckInSummaryCard from '../../components/library/CheckInSummaryCard';
+import Button from '../../components/ui/Button';
 import ConfirmDialog from '../../components/ui/ConfirmDialog';
 import IconButton from '../../components/ui/IconButton';
 import { hasLoaded } from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
 import SectionLabel from '../../components/ui/SectionLabel';
+import Stack from '../../components/ui/Stack';
 import StackHeader from '../../components/ui/StackHeader';
 import { formatPrepStage } from '../../domain/prep';
 import { formatCount } from '../../domain/text';
@@ -32,6 +35,11 @@ export default function CheckInDetailScreen({ navigation, route }) {
     navigation.goBack();
   }, 'Couldn’t delete the check-in. Try again.');
 
+  function handleCompare() {
+    const { poseId, slotIndex } = checkIn.photos[0] ?? {};
+    navigation.navigate('Compare', { showId: checkIn.showId, poseId, slotIndex });
+  }
+
   if (!checkIn || !hasLoaded(...queries)) {
     return <CheckInFallback title="Check-in" checkIn={checkIn} queries={queries} />;
   }
@@ -46,8 +54,14 @@ export default function CheckInDetailScreen({ navigation, route }) {
       />
     </StackHeader>
   );
+  const footer = (
+    <Stack isRow gap="sm">
+      <Button title="Compare" icon="git-compare-outline" isFilling onPress={handleCompare} />
+      <SessionShareButtons onShare={(shareCheckIn) => shareCheckIn(checkInId)} />
+    </Stack>
+  );
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={footer}>
       <CheckInSummaryCard
         checkIn={checkIn}
         metrics={metricsQuery.data}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import CheckInList from '../../components/library/CheckInList';
+import LibraryActions from '../../components/library/LibraryActions';
 import PoseTimeline from '../../components/library/PoseTimeline';
 import ShowSelector from '../../components/library/ShowSelector';
 import Chip from '../../components/ui/Chip';
@@ -47,7 +48,9 @@ export default function LibraryScreen({ navigation, route }) {
             onChange={(chosenShowId) => navigation.setParams({ showId: chosenShowId })}
           />
         }
-      />
+      >
+        <LibraryActions criteria={criteria} />
+      </TabHeader>
       {slots.length > 0 && (
         <ChipScroller>
           <Chip title="All poses" isSelected={!selectedSlot} onPress={() => setSlotKey(null)} />

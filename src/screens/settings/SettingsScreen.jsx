@@ -1,3 +1,5 @@
+import DataSettings from '../../components/backup/DataSettings';
+import CoachSharingRow from '../../components/coach/CoachSharingRow';
 import PremiumRow from '../../components/premium/PremiumRow';
 import RestorePurchasesRow from '../../components/premium/RestorePurchasesRow';
 import AppearanceRow from '../../components/settings/AppearanceRow';
@@ -23,7 +25,10 @@ export default function SettingsScreen({ navigation }) {
           caption={`“${voicePhrase}”`}
           onPress={() => navigation.navigate('VoicePhrase')}
         />
+        <CoachSharingRow />
       </RowGroup>
+      <SectionLabel title="Your data" />
+      <DataSettings />
       <SectionLabel title="App" />
       <RowGroup>
         <AppearanceRow />
