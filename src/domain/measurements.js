@@ -10,9 +10,17 @@ const BASELINE_DAY_OFFSETS = [7, 8, 6, 9, 5, 10, 4];
 /** The number of days of history that a weekly change can depend on. */
 export const WEEKLY_CHANGE_LOOKBACK_DAYS = Math.max(...BASELINE_DAY_OFFSETS);
 
+/** The decimal keypad of an Arabic or Persian phone types that script's digits and separator. */
+function normalizeDigits(text) {
+  return text
+    .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => digit.charCodeAt(0) % 16)
+    .replace('\u066b', '.');
+}
+
 /** Parses an unsigned number with a decimal point or comma. Returns null for any other text. */
 export function parseDecimal(text) {
-  const trimmedText = text.normalize('NFKC').trim();
+  const trimmedText = normalizeDigits(text).trim();
   return DECIMAL_PATTERN.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : null;
 }
 
@@ -27,11 +35,15 @@ export function subtractDisplayedValues(value, baselineValue) {
 
 /** Adds weeklyChange, a number or null, to each { date, value } entry. All share one unit. */
 export function addWeeklyChanges(entries) {
-  const valuesByDate = new Map(entries.map((entry) => [entry.date, entry.value]));
+  const valuesByDate = mapValuesByDate(entries);
   return entries.map((entry) => ({
     ...entry,
     weeklyChange: findWeeklyChange(entry, valuesByDate),
   }));
+}
+
+function mapValuesByDate(entries) {
+  return new Map(entries.map((entry) => [entry.date, entry.value]));
 }
 
 function findWeeklyChange(entry, valuesByDate) {
@@ -49,10 +61,10 @@ export function getWeeklyChange(entries) {
   if (entries.length === 0) {
     return null;
   }
-  const latestEntry = addWeeklyChanges(entries).reduce((latest, entry) =>
+  const latestEntry = entries.reduce((latest, entry) =>
     entry.date > latest.date ? entry : latest,
   );
-  return latestEntry.weeklyChange;
+  return findWeeklyChange(latestEntry, mapValuesByDate(entries));
 }
 
 /** Returns "88.6". */

@@ -5,6 +5,7 @@ import {
   createFieldTexts,
   createMeasurementSchema,
   getMeasurementChanges,
+  listReplacedValues,
 } from '../domain/measurementForm';
 import { useListMeasurementsOnDateQuery, useListMetricsQuery } from '../store/measurementEndpoints';
 import { useDiscardGuard } from './useDiscardGuard';
@@ -23,19 +24,32 @@ export function useMeasurementForm({ date, note }) {
   const storedTexts = createFieldTexts(metrics, storedQuery.currentData ?? [], units);
   const storedNote = note ?? '';
 
-  const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(createMeasurementSchema(metrics, units)),
+  const { control, handleSubmit, formState, resetField } = useForm({
+    resolver: yupResolver(createMeasurementSchema(metrics, units, storedTexts)),
     mode: 'onTouched',
     values: { texts: storedTexts, note: storedNote },
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: {
+      keepDirtyValues: true,
+      keepErrors: true,
+      keepIsSubmitted: true,
+      keepTouched: true,
+    },
   });
   const values = useWatch({ control });
   // keepDirtyValues works only while dirtyFields is subscribed to.
-  const editedMetricIds = Object.keys(formState.dirtyFields.texts ?? {});
+  const dirtyTexts = formState.dirtyFields.texts ?? {};
+  const editedMetrics = metrics.filter((metric) => dirtyTexts[metric.id]);
   const discardGuard = useDiscardGuard(
     values.note !== storedNote ||
-      editedMetricIds.some((metricId) => values.texts[metricId] !== storedTexts[metricId]),
+      editedMetrics.some(({ id }) => values.texts[id] !== storedTexts[id]),
   );
+
+  /** Call before date changes, or a field cleared on this date deletes the next date's value. */
+  function resetClearedFields() {
+    editedMetrics
+      .filter(({ id }) => values.texts[id].trim() === '')
+      .forEach(({ id }) => resetField(`texts.${id}`));
+  }
 
   async function submitForm(saveChanges) {
     let isSaved = false;
@@ -58,6 +72,13 @@ export function useMeasurementForm({ date, note }) {
     metrics,
     queries: [metricsQuery, storedQuery],
     discardDialogProps: discardGuard.dialogProps,
+    replacedValues: listReplacedValues({
+      metrics: editedMetrics,
+      texts: values.texts,
+      storedTexts,
+      units,
+    }),
+    resetClearedFields,
     submitForm,
   };
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import CustomMetricForm from '../../components/numbers/CustomMetricForm';
 import MeasurementFields from '../../components/numbers/MeasurementFields';
+import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import Chip from '../../components/ui/Chip';
 import DateRow from '../../components/ui/DateRow';
@@ -22,7 +23,15 @@ export default function MeasurementLogScreen({ navigation, route }) {
   const [date, setDate] = useState(route.params?.date ?? currentDate);
   const [isAddingMetric, setIsAddingMetric] = useState(false);
   const [logMeasurements] = useLogMeasurementsMutation();
-  const { control, metrics, queries, discardDialogProps, submitForm } = useMeasurementForm({
+  const {
+    control,
+    metrics,
+    queries,
+    discardDialogProps,
+    replacedValues,
+    resetClearedFields,
+    submitForm,
+  } = useMeasurementForm({
     date,
   });
   const isLoaded = hasLoaded(...queries);
@@ -36,6 +45,11 @@ export default function MeasurementLogScreen({ navigation, route }) {
       navigation.goBack();
     }
   }, 'Couldn’t save your numbers. Try again.');
+
+  function handleDateChange(nextDate) {
+    resetClearedFields();
+    setDate(nextDate);
+  }
 
   return (
     <Screen
@@ -51,13 +65,18 @@ export default function MeasurementLogScreen({ navigation, route }) {
       }
     >
       <RowGroup>
-        <DateRow title="Date" date={date} maximumDate={currentDate} onChange={setDate} />
+        <DateRow title="Date" date={date} maximumDate={currentDate} onChange={handleDateChange} />
       </RowGroup>
       {isFutureDate && <FieldError message="Pick today or an earlier date." />}
       {isLoaded ? (
         <MeasurementFields control={control} metrics={metrics} />
       ) : (
         <QueryFallback queries={queries} />
+      )}
+      {replacedValues.length > 0 && (
+        <AppText variant="caption" tone="warning">
+          Saving replaces what you logged that day: {replacedValues.join(', ')}.
+        </AppText>
       )}
       <Stack isRow>
         <Chip icon="add" title="Track something else" onPress={() => setIsAddingMetric(true)} />
