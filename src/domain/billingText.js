@@ -1,3 +1,4 @@
+import { REFUSAL_MESSAGES } from '../constants/billing';
 import { formatCount } from './text';
 
 const NOTICES = {
@@ -31,6 +32,13 @@ const NOTICES = {
 /** Returns the { icon, tone, title, message } for a billing result that granted nothing. */
 export function getBillingNotice({ reason, message }) {
   return { message, ...NOTICES[reason] };
+}
+
+/** Returns the billing result that describes a rejection of getProduct. */
+export function getProductErrorResult({ code }) {
+  return code === 'ERR_PRODUCT_UNAVAILABLE'
+    ? { reason: 'refused', message: REFUSAL_MESSAGES.productUnavailable }
+    : { reason: 'unreachable' };
 }
 
 /** Returns "$4.99 a month" or "$12.99 every 3 months". */

@@ -43,15 +43,21 @@ export function restorePremium() {
   return requestPremium((billing) => billing.restore());
 }
 
+/** previousSettings.premium can be true although that value has expired. */
+function wasPremiumGranted(previousSettings, { premium, premiumCheckedAt }) {
+  return (
+    premium && (!previousSettings.premium || premiumCheckedAt !== previousSettings.premiumCheckedAt)
+  );
+}
+
 const statusListener = {
   matcher: isAnyOf(appStarted, appForegrounded, purchasesChanged),
   async effect(_action, { cancelActiveListeners, dispatch, getState, pause, extra: { billing } }) {
     cancelActiveListeners();
-    const wasPremium = selectSettings(getState()).premium;
+    const previousSettings = selectSettings(getState());
     const status = await pause(billing.getStatus());
-    // A purchase that completed during the query is more recent than its reply.
-    const isOutdated = !wasPremium && selectSettings(getState()).premium;
-    if (!isOutdated) {
+    // Closing the store's sheet foregrounds the app, so a purchase can complete during this query.
+    if (!wasPremiumGranted(previousSettings, selectSettings(getState()))) {
       await dispatch(applyBillingStatus(status));
     }
   },
@@ -69,8 +75,8 @@ const storeEventListener = {
 const clockListener = {
   actionCreator: timeObserved,
   async effect({ payload: nowMs }, { dispatch, getState }) {
-    const { premium, latestObservedAt } = selectSettings(getState());
-    if (premium && nowMs > Date.parse(latestObservedAt)) {
+    const { premium, premiumCheckedAt, latestObservedAt } = selectSettings(getState());
+    if (premium && nowMs > Date.parse(latestObservedAt ?? premiumCheckedAt)) {
       await dispatch(applySettings({ latestObservedAt: formatInstant(nowMs) }));
     }
   },

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FREE_CHECK_IN_COUNT } from '../../constants/limits';
 import { LINEUP_IMAGE } from '../../data/artwork';
 import AppText from '../ui/AppText';
@@ -7,6 +7,9 @@ import Badge from '../ui/Badge';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
 import Stack from '../ui/Stack';
+
+// In a shorter window, the image would push the benefits under the footer.
+const LINEUP_MIN_WINDOW_HEIGHT = 700;
 
 const FEATURE_REASONS = {
   checkIn: `You’ve used your ${FREE_CHECK_IN_COUNT} free check-ins.`,
@@ -25,9 +28,10 @@ const BENEFITS = [
 ];
 
 export default function PremiumOffer({ feature }) {
+  const hasLineup = useWindowDimensions().height >= LINEUP_MIN_WINDOW_HEIGHT;
   return (
     <>
-      <Image source={LINEUP_IMAGE} contentFit="contain" style={styles.lineup} />
+      {hasLineup && <Image source={LINEUP_IMAGE} contentFit="contain" style={styles.lineup} />}
       <Stack gap="xs" style={styles.heading}>
         <Badge title="Quarter Turn Premium" tone="warning" />
         <AppText variant="screenTitle" role="heading" isCentered>
@@ -48,7 +52,7 @@ export default function PremiumOffer({ feature }) {
         ))}
       </Card>
       <AppText variant="caption" tone="secondary" isCentered>
-        Viewing, comparing and backups are always free.
+        Viewing, comparing and backups stay free.
       </AppText>
     </>
   );

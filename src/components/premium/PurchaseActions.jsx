@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { SPACING } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { PRIVACY_STATEMENT, SUBSCRIPTION_TERMS } from '../../data/legalTexts';
-import { formatPrice, getBillingNotice } from '../../domain/billingText';
+import { formatPrice, getBillingNotice, getProductErrorResult } from '../../domain/billingText';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useGetProductQuery } from '../../store/billingEndpoints';
 import { purchasePremium, restorePremium } from '../../store/premium';
@@ -19,15 +19,21 @@ import TextButton from '../ui/TextButton';
 export default function PurchaseActions() {
   const dispatch = useDispatch();
   const { billing } = useServices();
-  const { data: product, isError, isFetching, refetch } = useGetProductQuery();
+  const { data: product, error, isFetching, refetch } = useGetProductQuery();
   const [lastResult, setLastResult] = useState(null);
   const [legalDocument, setLegalDocument] = useState(null);
-  const result = isError && !isFetching ? { reason: 'unreachable' } : lastResult;
+  const productErrorResult = error && !isFetching ? getProductErrorResult(error) : null;
+  const result = lastResult ?? productErrorResult;
 
   const [runStoreRequest, isRequesting] = useAsyncAction(async (createThunk) => {
     setLastResult(null);
     setLastResult(await dispatch(createThunk()));
   }, 'Couldn’t finish that. Try again.');
+
+  function handleRetry() {
+    setLastResult(null);
+    refetch();
+  }
 
   function renderMainButton() {
     if (isRequesting || isFetching) {
@@ -36,7 +42,7 @@ export default function PurchaseActions() {
       );
     }
     if (!product) {
-      return <Button title="Try again" icon="refresh" onPress={refetch} />;
+      return <Button title="Try again" icon="refresh" onPress={handleRetry} />;
     }
     return (
       <Button

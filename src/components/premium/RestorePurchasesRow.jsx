@@ -10,11 +10,11 @@ export default function RestorePurchasesRow() {
   const showToast = useToast();
   const [handleRestore, isRestoring] = useAsyncAction(async () => {
     const result = await dispatch(restorePremium());
-    showToast(
-      result.premium
-        ? { message: 'Premium is on.' }
-        : { message: getBillingNotice(result).message, tone: 'danger' },
-    );
+    if (result.premium) {
+      showToast({ message: 'Premium is on.' });
+    } else if (result.reason !== 'cancelled') {
+      showToast({ message: getBillingNotice(result).message, tone: 'danger' });
+    }
   }, 'Couldn’t restore your purchases. Try again.');
 
   return (
