@@ -1,10 +1,14 @@
 import { scaleLinear } from 'd3-scale';
 import { area, curveMonotoneX, line } from 'd3-shape';
-import { addDays, DAY_MS } from './dates';
+import moment from 'moment';
+import { addDays, countDays, DAY_MS } from './dates';
 import { getMean } from './numbers';
 
 export const AVERAGE_WINDOW_DAYS = 7;
 
+// Monthly entries still form one line.
+const MAX_LINE_GAP_DAYS = 35;
+const MAX_DAY_LABEL_SPAN_DAYS = 300;
 const MIN_VALUE_SPAN = 1;
 const VALUE_PADDING_FRACTION = 0.12;
 const VALUE_TICK_COUNT = 4;
@@ -45,28 +49,57 @@ function getValueDomain(points) {
   return [center - radius, center + radius];
 }
 
+/** Splits the average line into runs of [x, y], wherever MAX_LINE_GAP_DAYS is exceeded. */
+function createLineSegments(positions) {
+  const segments = [];
+  positions.forEach(({ dayNumber, x, averageY }, index) => {
+    if (index === 0 || dayNumber - positions[index - 1].dayNumber > MAX_LINE_GAP_DAYS) {
+      segments.push([]);
+    }
+    segments.at(-1).push([x, averageY]);
+  });
+  return segments;
+}
+
+function createPath(shapeGenerator, segments) {
+  return segments.map((segment) => shapeGenerator(segment)).join('');
+}
+
 /** Lays out non-empty chart points, oldest first, in the rectangle { left, top, right, bottom }. */
 export function createChartGeometry(points, { left, top, right, bottom }) {
   const dayDomain = [getDayNumber(points[0].date), getDayNumber(points.at(-1).date)];
   const scaleX = scaleLinear(dayDomain, [left, right]);
   const scaleY = scaleLinear(getValueDomain(points), [bottom, top]);
   const positions = points.map((point) => ({
+    dayNumber: getDayNumber(point.date),
     x: scaleX(getDayNumber(point.date)),
     y: scaleY(point.value),
     averageY: scaleY(point.average),
   }));
-  const averageCoordinates = positions.map(({ x, averageY }) => [x, averageY]);
+  const segments = createLineSegments(positions);
+  const gaps = segments.slice(1).map((segment, index) => [segments[index].at(-1), segment[0]]);
   return {
     positions,
     // With round caps, each segment is a dot, so years of readings cost one native view.
     dotsPath: positions.map(({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}h0.01`).join(''),
-    linePath: line().curve(curveMonotoneX)(averageCoordinates),
-    areaPath: area().y0(bottom).curve(curveMonotoneX)(averageCoordinates),
+    linePath: createPath(line().curve(curveMonotoneX), segments),
+    areaPath: createPath(area().y0(bottom).curve(curveMonotoneX), segments),
+    gapPath: createPath(line(), gaps),
     valueTicks: scaleY.ticks(VALUE_TICK_COUNT).map((value) => ({
       y: scaleY(value),
       label: scaleY.tickFormat(VALUE_TICK_COUNT)(value),
     })),
   };
+}
+
+/** Returns the labels of the first, middle and last date: "Nov 13" or, for a long span, "Nov 2026". */
+export function listDateLabels(firstDate, lastDate) {
+  const dayCount = countDays(firstDate, lastDate);
+  const format = dayCount > MAX_DAY_LABEL_SPAN_DAYS ? 'MMM YYYY' : 'MMM D';
+  const middleDate = addDays(firstDate, Math.floor(dayCount / 2));
+  return [...new Set([firstDate, middleDate, lastDate])].map((date) =>
+    moment.utc(date).format(format),
+  );
 }
 
 export function findNearestIndex(positions, x) {

@@ -22,6 +22,11 @@ export function convertValue(value, sourceUnit, targetUnit) {
   return (value * METRIC_FACTORS[sourceUnit]) / METRIC_FACTORS[targetUnit];
 }
 
+/** Converts a value in kg, cm or % to targetUnit of the same kind. */
+export function convertMetricValue(value, targetUnit) {
+  return value / METRIC_FACTORS[targetUnit];
+}
+
 /** Returns a copy of a { value, unit } measurement in targetUnit. */
 export function convertMeasurement(measurement, targetUnit) {
   const value = convertValue(measurement.value, measurement.unit, targetUnit);

@@ -24,8 +24,9 @@ const RANGE_OPTIONS = [
 ];
 
 /** latestRow is the first row of the table. Without an active show, there is no Prep range. */
-export default function ChartCard({ metric, unit, latestRow, show }) {
+export default function ChartCard({ metric, latestRow, show }) {
   const currentDate = useCurrentDate();
+  const { unit } = latestRow;
   const hasPrepEntries = Boolean(show) && latestRow.date > show.prepStartDate;
   const [range, setRange] = useState(hasPrepEntries ? 'prep' : 'all');
   const [selectedPoint, setSelectedPoint] = useState(null);
@@ -77,16 +78,13 @@ export default function ChartCard({ metric, unit, latestRow, show }) {
         </View>
       </Stack>
       <View style={styles.chart}>{renderChart()}</View>
-      <Stack isRow isWrapping gap="xs" aria-hidden>
-        <Icon name="remove" size={16} tone="primary" />
-        <AppText variant="caption" tone="accent" style={styles.legendItem}>
-          7-day average
+      {pointsQuery.data?.length === 1 ? (
+        <AppText variant="caption" tone="accent" isCentered>
+          Log another day to see your trend.
         </AppText>
-        <Icon name="ellipse" size={8} tone="secondary" />
-        <AppText variant="caption" tone="secondary">
-          {metric.id === WEIGHT_METRIC.id ? 'Weigh-ins' : 'Readings'}
-        </AppText>
-      </Stack>
+      ) : (
+        <ChartLegend metric={metric} />
+      )}
       <SegmentedControl
         label="Chart range"
         options={RANGE_OPTIONS.filter((option) => show || option.value !== 'prep')}
@@ -94,6 +92,21 @@ export default function ChartCard({ metric, unit, latestRow, show }) {
         onChange={setRange}
       />
     </Card>
+  );
+}
+
+function ChartLegend({ metric }) {
+  return (
+    <Stack isRow isWrapping gap="xs" aria-hidden>
+      <Icon name="remove" size={16} tone="primary" />
+      <AppText variant="caption" tone="accent" style={styles.legendItem}>
+        7-day average
+      </AppText>
+      <Icon name="ellipse" size={8} tone="secondary" />
+      <AppText variant="caption" tone="secondary">
+        {metric.id === WEIGHT_METRIC.id ? 'Weigh-ins' : 'Readings'}
+      </AppText>
+    </Stack>
   );
 }
 

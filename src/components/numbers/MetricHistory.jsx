@@ -35,10 +35,11 @@ export default function MetricHistory({ metric, show, onLog }) {
     );
   }
 
+  // After a unit switch, rows keep the previous unit until the query resolves.
   const header = (
     <>
-      <ChartCard key={show?.id} metric={metric} unit={unit} latestRow={rows[0]} show={show} />
-      <TableHeading unit={unit} />
+      <ChartCard key={show?.id} metric={metric} latestRow={rows[0]} show={show} />
+      <TableHeading unit={rows[0].unit} />
     </>
   );
   return (

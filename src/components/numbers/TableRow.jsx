@@ -68,7 +68,7 @@ const createStyles = (colors) =>
     },
     last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
     pressed: { backgroundColor: colors.raised },
-    date: { flex: 2 },
-    regular: { fontWeight: '400' },
-    number: { flex: 1, textAlign: 'right' },
+    date: { flex: 1 },
+    regular: { fontSize: 15, fontWeight: '400' },
+    number: { minWidth: '22%', textAlign: 'right' },
   });

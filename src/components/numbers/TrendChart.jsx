@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Line, Path } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
-import { createChartGeometry, findNearestIndex } from '../../domain/chart';
-import { formatShortDate } from '../../domain/dates';
+import { createChartGeometry, findNearestIndex, listDateLabels } from '../../domain/chart';
 import { formatValue } from '../../domain/measurements';
-import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import AppText from '../ui/AppText';
 import Stack from '../ui/Stack';
@@ -19,7 +17,6 @@ const AXIS_WIDTH = 44;
 /** Dragging calls onSelect with the nearest point, and with null at the end. */
 export default function TrendChart({ points, selectedPoint, onSelect }) {
   const { colors } = useTheme();
-  const currentDate = useCurrentDate();
   const [size, handleLayout] = useLayoutSize();
   const width = size?.width ?? 0;
   const geometry = useMemo(
@@ -33,13 +30,18 @@ export default function TrendChart({ points, selectedPoint, onSelect }) {
     [points, width],
   );
   const marker = geometry.positions[points.indexOf(selectedPoint)] ?? geometry.positions.at(-1);
-  const axisDates = [...new Set([points[0].date, points.at(-1).date])];
+  const dateLabels = listDateLabels(points[0].date, points.at(-1).date);
+
+  function handleDrag({ x }) {
+    onSelect(points[findNearestIndex(geometry.positions, x)]);
+  }
 
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-4, 4])
     .failOffsetY([-12, 12])
-    .onUpdate(({ x }) => onSelect(points[findNearestIndex(geometry.positions, x)]))
+    .onStart(handleDrag)
+    .onUpdate(handleDrag)
     .onFinalize(() => onSelect(null));
 
   return (
@@ -87,10 +89,10 @@ export default function TrendChart({ points, selectedPoint, onSelect }) {
           ))}
         </View>
       </GestureDetector>
-      <Stack isRow isSpread style={[styles.dateAxis, axisDates.length === 1 && styles.centered]}>
-        {axisDates.map((date) => (
-          <AppText key={date} variant="caption" tone="secondary" maxFontSizeMultiplier={1.15}>
-            {formatShortDate(date, currentDate)}
+      <Stack isRow isSpread style={[styles.dateAxis, dateLabels.length === 1 && styles.centered]}>
+        {dateLabels.map((label) => (
+          <AppText key={label} variant="caption" tone="secondary" maxFontSizeMultiplier={1.15}>
+            {label}
           </AppText>
         ))}
       </Stack>

@@ -2,7 +2,7 @@ import { useId } from 'react';
 import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 
-/** The average line of a chart geometry, with its fading area and a marker at { x, y }. */
+/** The average line of a chart geometry, dashed across gaps, with its area and a marker at { x, y }. */
 export default function TrendLine({ geometry, marker }) {
   const { colors } = useTheme();
   const gradientId = useId();
@@ -15,6 +15,15 @@ export default function TrendLine({ geometry, marker }) {
         </LinearGradient>
       </Defs>
       <Path d={geometry.areaPath} fill={`url(#${gradientId})`} />
+      {geometry.gapPath !== '' && (
+        <Path
+          d={geometry.gapPath}
+          fill="none"
+          stroke={colors.secondary}
+          strokeOpacity={0.5}
+          strokeDasharray="3 5"
+        />
+      )}
       <Path
         d={geometry.linePath}
         fill="none"

@@ -1,14 +1,16 @@
-import { listMetricEntries } from '../../db/measurementRepository';
+import { listMetricEntries, listSampledEntries } from '../../db/measurementRepository';
 import { addMovingAverages, AVERAGE_WINDOW_DAYS } from '../../domain/chart';
-import { addDays } from '../../domain/dates';
+import { addDays, countDays } from '../../domain/dates';
 import {
   addWeeklyChanges,
   getWeeklyChange,
   WEEKLY_CHANGE_LOOKBACK_DAYS,
 } from '../../domain/measurements';
-import { convertMeasurement } from '../../domain/units';
+import { convertMeasurement, convertMetricValue, convertValue } from '../../domain/units';
 
 const SUMMARY_DAY_COUNT = 56;
+// A year of daily entries is already denser than a phone's chart can draw.
+const MAX_CHART_INTERVAL_COUNT = 366;
 
 async function listConvertedEntries(database, { unit, ...options }) {
   const entries = await listMetricEntries(database, options);
@@ -28,22 +30,50 @@ export async function listTableRows({ database }, { metric, unit, limit, offset 
   return addWeeklyChanges(entries).slice(0, limit);
 }
 
-/** Returns { date, value, average } points in unit, oldest first. fromDate may be null. */
-export async function listChartPoints({ database }, { metric, unit, fromDate }) {
-  const windowStartDate = fromDate && addDays(fromDate, -AVERAGE_WINDOW_DAYS);
+async function listDailyPoints(database, { metric, unit, fromDate }) {
+  const windowStartDate = addDays(fromDate, -AVERAGE_WINDOW_DAYS);
   const entries = await listConvertedEntries(database, { metric, unit, fromDate: windowStartDate });
-  return addMovingAverages(entries.reverse()).filter(
-    (point) => !fromDate || point.date >= fromDate,
-  );
+  return addMovingAverages(entries.reverse()).filter((point) => point.date >= fromDate);
+}
+
+async function listSampledPoints(database, { unit, ...options }) {
+  const entries = await listSampledEntries(database, {
+    ...options,
+    windowDays: AVERAGE_WINDOW_DAYS,
+  });
+  return entries.map((entry) => ({
+    date: entry.date,
+    value: convertValue(entry.value, entry.unit, unit),
+    average: convertMetricValue(entry.metricAverage, unit),
+  }));
+}
+
+/**
+ * Returns { date, value, average } points in unit, oldest first. fromDate may be null.
+ * A series longer than a year is sampled, so that its cost does not grow with the career.
+ */
+export async function listChartPoints({ database }, { metric, unit, fromDate }) {
+  const options = { metric, fromDate, limit: 1 };
+  const [firstEntry] = await listMetricEntries(database, { ...options, isOldestFirst: true });
+  const [lastEntry] = await listMetricEntries(database, options);
+  if (!firstEntry || !lastEntry) {
+    return [];
+  }
+  const firstDate = firstEntry.date;
+  const lastDate = lastEntry.date;
+  const intervalDays = Math.ceil(countDays(firstDate, lastDate) / MAX_CHART_INTERVAL_COUNT);
+  return intervalDays > 1
+    ? listSampledPoints(database, { metric, unit, firstDate, lastDate, intervalDays })
+    : listDailyPoints(database, { metric, unit, fromDate: firstDate });
 }
 
 /** Returns the latest entry with its weeklyChange and recent `points`, or null without entries. */
-export async function getMetricSummary(services, { metric, unit }) {
-  const [latestEntry] = await listConvertedEntries(services.database, { metric, unit, limit: 1 });
+export async function getMetricSummary({ database }, { metric, unit }) {
+  const [latestEntry] = await listConvertedEntries(database, { metric, unit, limit: 1 });
   if (!latestEntry) {
     return null;
   }
   const fromDate = addDays(latestEntry.date, -SUMMARY_DAY_COUNT);
-  const points = await listChartPoints(services, { metric, unit, fromDate });
+  const points = await listDailyPoints(database, { metric, unit, fromDate });
   return { ...latestEntry, weeklyChange: getWeeklyChange(points), points };
 }
