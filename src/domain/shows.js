@@ -5,6 +5,7 @@ import { formatCount, joinDetails } from './text';
 import { convertMeasurement, getDisplayUnit } from './units';
 
 const STAGE_WEIGHT_MAX_AGE_DAYS = 3;
+const MAX_DATE = '9999-12-31';
 
 /** Returns "Classic physique · Apr 2, 2027". */
 export function formatShowDetails({ division, showDate }) {
@@ -20,6 +21,16 @@ export function getShowGroup(show, currentDate) {
     return 'archived';
   }
   return show.showDate && show.showDate < currentDate ? 'past' : 'upcoming';
+}
+
+/** Returns { active, upcoming, past, archived } arrays in the order of shows; upcoming is soonest first. */
+export function groupShows(shows, currentDate) {
+  const groups = { active: [], upcoming: [], past: [], archived: [] };
+  shows.forEach((show) => groups[getShowGroup(show, currentDate)].push(show));
+  groups.upcoming.sort((first, second) =>
+    countDays(second.showDate ?? MAX_DATE, first.showDate ?? MAX_DATE),
+  );
+  return groups;
 }
 
 function formatWeightResult({ showDate }, { firstWeight, lastWeight }, { units, currentDate }) {

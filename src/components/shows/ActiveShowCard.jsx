@@ -9,13 +9,13 @@ import Card from '../ui/Card';
 import Icon from '../ui/Icon';
 import ProgressBar from '../ui/ProgressBar';
 import Stack from '../ui/Stack';
-import ShowMenuTrigger from './ShowMenuTrigger';
+import ShowButton from './ShowButton';
 
-export default function ActiveShowCard({ show }) {
+export default function ActiveShowCard({ show, onPress }) {
   const currentDate = useCurrentDate();
   const summary = useShowSummary(show);
   return (
-    <ShowMenuTrigger show={show}>
+    <ShowButton show={show} summary={summary} onPress={onPress}>
       <Card>
         <Stack>
           <Stack isRow gap="sm">
@@ -44,6 +44,6 @@ export default function ActiveShowCard({ show }) {
           </AppText>
         </Stack>
       </Card>
-    </ShowMenuTrigger>
+    </ShowButton>
   );
 }

@@ -1,4 +1,4 @@
-import ShowCard from '../../components/shows/ShowCard';
+import ShowList from '../../components/shows/ShowList';
 import EmptyState from '../../components/ui/EmptyState';
 import QueryFallback, { hasLoaded } from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
@@ -22,8 +22,12 @@ export default function ArchivedShowsScreen() {
         />
       );
     }
-    return shows.map((show) => <ShowCard key={show.id} show={show} />);
+    return <ShowList sections={[{ shows }]} />;
   }
 
-  return <Screen header={<StackHeader title="Archived" />}>{renderContent()}</Screen>;
+  return (
+    <Screen header={<StackHeader title="Archived" />} isScrollable={false}>
+      {renderContent()}
+    </Screen>
+  );
 }
