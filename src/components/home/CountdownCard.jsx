@@ -44,7 +44,7 @@ export default function CountdownCard({ show }) {
           <AppText
             variant="screenTitle"
             maxFontSizeMultiplier={1.1}
-            style={number !== null && styles.unit}
+            style={number === null ? styles.title : styles.unit}
           >
             {title}
           </AppText>
@@ -94,5 +94,6 @@ const createStyles = (colors) =>
     },
     texts: { minHeight: 152, maxWidth: '64%', alignItems: 'flex-start' },
     badge: { marginBottom: 'auto' },
+    title: { fontSize: 24, lineHeight: 30 },
     unit: { marginTop: -SPACING.xs, fontSize: 21, lineHeight: 26, fontWeight: '700' },
   });

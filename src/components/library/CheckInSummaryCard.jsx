@@ -56,7 +56,7 @@ export default function CheckInSummaryCard({ checkIn, metrics, measurements, onE
       ) : (
         <AppText tone="secondary">No numbers logged that day.</AppText>
       )}
-      {checkIn.note && (
+      {Boolean(checkIn.note) && (
         <>
           <Divider />
           <AppText selectable>{checkIn.note}</AppText>

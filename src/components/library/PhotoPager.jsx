@@ -41,8 +41,13 @@ export default function PhotoPager({ photos, index, renderPhoto, onIndexChange }
         position.set(clampNumber(position.get() - changeX / width, firstIndex, lastIndex));
       }
     })
-    .onEnd(({ velocityX }) => {
-      const flingPages = scale.get() === 1 ? (velocityX * FLING_SECONDS) / width : 0;
+    .onEnd(({ velocityX }, isCompleted) => {
+      // The second finger of a pinch cancels the swipe that the first finger began.
+      if (!isCompleted || scale.get() !== 1) {
+        position.set(withTiming(index, PAGE_ANIMATION));
+        return;
+      }
+      const flingPages = (velocityX * FLING_SECONDS) / width;
       const targetIndex = clampNumber(
         Math.round(position.get() - flingPages),
         firstIndex,
@@ -76,5 +81,6 @@ export default function PhotoPager({ photos, index, renderPhoto, onIndexChange }
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
   filling: { flex: 1 },
-  page: { position: 'absolute', top: 0, bottom: 0 },
+  // Touches go to the viewport, so that an image's own drag cannot cancel the swipe.
+  page: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
 });
