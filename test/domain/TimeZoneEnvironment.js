@@ -1,0 +1,22 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+/**
+ * Adds globalThis.setTimeZone(name), which lasts until the end of the test. A test cannot set
+ * process.env.TZ itself, because Jest gives it a copy of process.env.
+ */
+module.exports = class TimeZoneEnvironment extends TestEnvironment {
+  initialTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+  async setup() {
+    await super.setup();
+    this.global.setTimeZone = (timeZone) => {
+      process.env.TZ = timeZone;
+    };
+  }
+
+  handleTestEvent(event) {
+    if (event.name === 'test_done') {
+      process.env.TZ = this.initialTimeZone;
+    }
+  }
+};
