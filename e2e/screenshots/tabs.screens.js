@@ -8,6 +8,18 @@ const {
 } = require('../support/preview');
 const { captureScreen } = require('../support/screenshots');
 
+async function logPastWeight(page, { monthCount, day, text }) {
+  await pressButton(page, 'Log');
+  await pressButton(page, /^Date/);
+  for (let monthIndex = 0; monthIndex < monthCount; monthIndex += 1) {
+    await pressButton(page, 'Previous month');
+  }
+  await pressButton(page, new RegExp(`^\\w{3} ${day},`));
+  await pressButton(page, 'Done');
+  await page.getByLabel('Weight in kg').fill(text);
+  await pressButton(page, 'Save');
+}
+
 test('library', async ({ page }) => {
   await openPreview(page, { scenario: 'career' });
   await openTab(page, 'Library');
@@ -42,19 +54,29 @@ test('numbers', async ({ page }) => {
   await captureScreen(page, 'numbers');
   await selectOption(page, 'All');
   await captureScreen(page, 'numbers-all');
+  await page.mouse.wheel(0, 600);
+  await captureScreen(page, 'numbers-table');
   await pressButton(page, 'Log');
   await captureScreen(page, 'numbers-log');
+  await page.getByLabel('Weight in kg').fill('88,2');
+  await page.getByLabel('Hips in cm').fill('8o');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'numbers-log-error');
   await pressButton(page, 'Track something else');
   await captureScreen(page, 'numbers-custom-metric');
 });
 
-test('numbers with one entry', async ({ page }) => {
+test('numbers with few entries', async ({ page }) => {
   await openPreview(page, { scenario: 'new-show' });
   await openTab(page, 'Numbers');
   await pressButton(page, 'Log');
   await page.getByLabel('Weight in kg').fill('61,5');
   await pressButton(page, 'Save');
   await captureScreen(page, 'numbers-one-entry');
+  await logPastWeight(page, { monthCount: 1, day: 28, text: '62.4' });
+  await logPastWeight(page, { monthCount: 5, day: 20, text: '66' });
+  await logPastWeight(page, { monthCount: 5, day: 1, text: '65.2' });
+  await captureScreen(page, 'numbers-gap');
 });
 
 test('shows', async ({ page }) => {
@@ -66,6 +88,11 @@ test('shows', async ({ page }) => {
   await pressButton(page, 'Delete show');
   await captureScreen(page, 'shows-delete');
   await pressButton(page, 'Cancel');
+  await pressButton(page, /^Harbor Open/);
+  await pressButton(page, 'Archive');
+  await pressButton(page, /^Archived/);
+  await captureScreen(page, 'shows-archived');
+  await pressButton(page, 'Go back');
   await pressButton(page, 'New show');
   await captureScreen(page, 'shows-new');
 });
