@@ -9,8 +9,9 @@ import {
 import { convertMeasurement, convertMetricValue, convertValue } from '../../domain/units';
 
 const SUMMARY_DAY_COUNT = 56;
-// A year of daily entries is already denser than a phone's chart can draw.
-const MAX_CHART_INTERVAL_COUNT = 366;
+const MAX_UNSAMPLED_DAY_COUNT = 366;
+// About one sample per layout point of the chart's width.
+const CHART_SAMPLE_COUNT = 250;
 
 async function listConvertedEntries(database, { unit, ...options }) {
   const entries = await listMetricEntries(database, options);
@@ -61,10 +62,12 @@ export async function listChartPoints({ database }, { metric, unit, fromDate }) 
   }
   const firstDate = firstEntry.date;
   const lastDate = lastEntry.date;
-  const intervalDays = Math.ceil(countDays(firstDate, lastDate) / MAX_CHART_INTERVAL_COUNT);
-  return intervalDays > 1
-    ? listSampledPoints(database, { metric, unit, firstDate, lastDate, intervalDays })
-    : listDailyPoints(database, { metric, unit, fromDate: firstDate });
+  const dayCount = countDays(firstDate, lastDate);
+  if (dayCount <= MAX_UNSAMPLED_DAY_COUNT) {
+    return listDailyPoints(database, { metric, unit, fromDate: firstDate });
+  }
+  const intervalDays = Math.ceil(dayCount / CHART_SAMPLE_COUNT);
+  return listSampledPoints(database, { metric, unit, firstDate, lastDate, intervalDays });
 }
 
 /** Returns the latest entry with its weeklyChange and recent `points`, or null without entries. */

@@ -83,12 +83,12 @@ describe('series', () => {
     expect(points).toEqual([{ date: TODAY, value: 80, average: 81 }]);
   });
 
-  test('a series of ten years keeps its ends and one entry in ten days', async () => {
+  test('a series of ten years keeps its ends and one entry in 15 days', async () => {
     await buildMeasurements(services, {
       '2017-01-08': 70,
       '2017-01-09': 71,
-      '2026-12-29': 82,
-      '2026-12-30': 81,
+      '2026-12-24': 82,
+      '2026-12-25': 81,
       [TODAY]: 80,
     });
 
