@@ -61,6 +61,54 @@ test('capture problems', async ({ page }) => {
   await pressButton(page, 'Start countdown');
   await expectText(page, 'The camera stopped');
   await captureScreen(page, 'capture-camera-failure');
+  await setFakeState(page, 'camera', { isPermissionGranted: false });
+  await pressButton(page, 'Resume');
+  await captureScreen(page, 'capture-camera-refused');
+});
+
+test('capture with the longest texts', async ({ page }) => {
+  await openPreview(page, { scenario: 'new-show' });
+  await pressButton(page, 'Start check-in');
+  await pressButton(page, 'Change voice phrase');
+  await page.getByRole('textbox').fill('Ready when you are, take it ok');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Add pose');
+  await page.getByLabel('Your own pose').fill('Three-quarter back with twists');
+  await pressButton(page, 'Add my pose');
+  await pressButton(page, 'Go back');
+  await beginCheckIn(page);
+  await sayWords(page, 'skip');
+  await sayWords(page, 'skip');
+  await captureScreen(page, 'capture-long-phrase');
+  await setFakeState(page, 'camera', { scene: 'empty' });
+  await page.evaluate(() => globalThis.previewServices.speech.endRecognition('not-allowed'));
+  await expectText(page, 'Step into the frame');
+  await captureScreen(page, 'capture-long-fallback');
+  await setFakeState(page, 'camera', { shouldFailPhotos: true });
+  await pressButton(page, 'Start countdown');
+  await expectText(page, 'The camera stopped');
+  await captureScreen(page, 'capture-long-failure');
+});
+
+/** Runs in the page. Makes every sampled frame a back view without feet. */
+async function cropSampledFrames() {
+  const { camera, samples } = globalThis.previewServices;
+  const bitmap = await createImageBitmap(new Blob([await samples.readSample('male/back-4')]));
+  const canvas = new OffscreenCanvas(660, 880);
+  canvas.getContext('2d').drawImage(bitmap, -120, 0);
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg' });
+  camera.readFrameBytes = async () => new Uint8Array(await blob.arrayBuffer());
+}
+
+test('capture with the longest framing prompt', async ({ page }) => {
+  await openPreview(page, { scenario: 'career' });
+  await page.evaluate(cropSampledFrames);
+  await beginCheckIn(page, { hasFraming: true });
+  for (let index = 0; index < 4; index += 1) {
+    await pressButton(page, 'Skip');
+  }
+  await expectText(page, 'Move away from the camera, your feet are cut off');
+  await captureScreen(page, 'capture-long-framing');
 });
 
 test('review of a burst', async ({ page }) => {

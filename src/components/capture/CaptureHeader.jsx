@@ -28,7 +28,13 @@ export default function CaptureHeader({ session, onFlipCamera }) {
         ))}
       </Stack>
       <Stack isRow gap="sm" style={isTall && styles.twoLines}>
-        <AppText variant="display" role="heading" allowFontScaling={false} style={styles.poseName}>
+        <AppText
+          variant="display"
+          role="heading"
+          allowFontScaling={false}
+          numberOfLines={2}
+          style={styles.poseName}
+        >
           {formatSlotName(getCurrentSlot(session))}
         </AppText>
         <IconButton

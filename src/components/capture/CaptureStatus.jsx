@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useStyles, useTheme } from '../../context/ThemeContext';
 import {
@@ -16,7 +16,10 @@ import Stack from '../ui/Stack';
 import CountNumber from './CountNumber';
 import { getPhaseAppearance } from './phaseAppearance';
 
-/** Everything drawn over the preview: state banner, count and prompt. children follow the prompt. */
+const SHORT_WINDOW_HEIGHT = 640;
+const LONG_PROMPT_LENGTH = 24;
+
+/** The frame, state banner, count and prompt over the preview. children follow the prompt. */
 export default function CaptureStatus({ session, previewHeight, children }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
@@ -24,9 +27,14 @@ export default function CaptureStatus({ session, previewHeight, children }) {
   const { title, icon, color, textTone } = getPhaseAppearance(session);
   const { phase, orderIndex, slots } = session;
   const slot = getCurrentSlot(session);
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isCompact = isShortWindow && (phase === 'failed' || prompt?.length > LONG_PROMPT_LENGTH);
+  const hasExample =
+    phase === 'waiting' && !slot.ghost && !session.framingInstruction && !isCompact;
 
   return (
     <View style={styles.container}>
+      <View style={[styles.frame, { borderColor: colors[color] }]} />
       <Stack isRow gap="sm" style={[styles.banner, { backgroundColor: colors[color] }]}>
         <Icon name={icon} size={22} tone={textTone} />
         <AppText
@@ -46,7 +54,7 @@ export default function CaptureStatus({ session, previewHeight, children }) {
           </AppText>
         </Stack>
       )}
-      {!slot.ghost && phase === 'waiting' && (
+      {hasExample && (
         <View accessible role="img" aria-label="Pose example" style={styles.example}>
           <PoseIllustration
             poseId={slot.poseId}
@@ -65,7 +73,7 @@ export default function CaptureStatus({ session, previewHeight, children }) {
             tone="white"
             isCentered
             allowFontScaling={false}
-            style={styles.prompt}
+            style={!isCompact && styles.prompt}
           >
             {prompt}
           </AppText>
@@ -84,6 +92,7 @@ export default function CaptureStatus({ session, previewHeight, children }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     container: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, overflow: 'hidden' },
+    frame: { position: 'absolute', inset: 0, borderRadius: RADIUS.sheet, borderWidth: 6 },
     banner: {
       alignSelf: 'center',
       paddingHorizontal: SPACING.xl,

@@ -5,10 +5,9 @@ import { useServices } from '../../context/ServicesContext';
 import { useStyles, useTheme } from '../../context/ThemeContext';
 import { getCurrentSlot } from '../../domain/capturePrompts';
 import StoredImage from '../ui/StoredImage';
-import { getPhaseAppearance } from './phaseAppearance';
 import ShutterFlash from './ShutterFlash';
 
-/** The camera preview with the ghost, framed in the colour of the session's phase. */
+/** The camera preview with the ghost. */
 export default function Viewfinder({ session, height, onCameraError }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
@@ -42,7 +41,6 @@ export default function Viewfinder({ session, height, onCameraError }) {
       )}
       {phase === 'paused' && <View style={styles.pauseShade} />}
       {phase === 'shooting' && <ShutterFlash key={session.shotNumber} />}
-      <View style={[styles.frame, { borderColor: colors[getPhaseAppearance(session).color] }]} />
     </View>
   );
 }
@@ -60,5 +58,4 @@ const createStyles = (colors) =>
     mirrored: { transform: [{ scaleX: -1 }] },
     promptShade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '32%' },
     pauseShade: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
-    frame: { position: 'absolute', inset: 0, borderRadius: RADIUS.sheet, borderWidth: 6 },
   });
