@@ -25,4 +25,8 @@ async function sayWords(page, transcript) {
   await page.evaluate((text) => globalThis.previewServices.speech.emitTranscript(text), transcript);
 }
 
-module.exports = { beginCheckIn, sayWords };
+function getSpokenTexts(page) {
+  return page.evaluate(() => globalThis.previewServices.speech.spokenTexts);
+}
+
+module.exports = { beginCheckIn, getSpokenTexts, sayWords };
