@@ -3,17 +3,25 @@ import { decodeImageFile } from './imageFiles';
 const INTERMEDIATE_QUALITY = 0.95;
 
 /**
- * Returns the photo at uri as a Skia image, which the caller disposes of. The images service scales
- * it first, off the JavaScript thread, which a 12 MP decode in Skia would block.
+ * Returns operation(scaledUri) for a temporary copy of the photo at uri. The images service scales
+ * it off the JavaScript thread, which a 12 MP decode in Skia would block.
  */
-export async function decodePhoto(services, uri, maxLongEdge) {
-  const scaledPhoto = await services.images.encodeJpeg(uri, {
-    maxLongEdge,
-    quality: INTERMEDIATE_QUALITY,
-  });
+export async function runWithScaledPhoto(
+  { files, images, logger },
+  { uri, maxLongEdge },
+  operation,
+) {
+  const scaledPhoto = await images.encodeJpeg(uri, { maxLongEdge, quality: INTERMEDIATE_QUALITY });
   try {
-    return await decodeImageFile(services, scaledPhoto.uri);
+    return await operation(scaledPhoto.uri);
   } finally {
-    await services.files.deleteFile(scaledPhoto.uri);
+    await files.deleteFile(scaledPhoto.uri).catch(logger.logError);
   }
+}
+
+/** Returns the photo at uri as a Skia image within maxLongEdge. The caller disposes of it. */
+export function decodePhoto(services, uri, maxLongEdge) {
+  return runWithScaledPhoto(services, { uri, maxLongEdge }, (scaledUri) =>
+    decodeImageFile(services, scaledUri),
+  );
 }

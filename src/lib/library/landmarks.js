@@ -1,5 +1,8 @@
 import { getPhotoLandmarks, setPhotoLandmarks } from '../../db/photoRepository';
+import { runWithScaledPhoto } from '../graphics/photoDecoding';
 import { detectLandmarks } from '../vision/detectPose';
+
+const DETECTION_LONG_EDGE = 1280;
 
 /** Returns the photo's landmarks, or null without a person. Detection runs once per photo. */
 export async function loadLandmarks(services, photo) {
@@ -8,7 +11,11 @@ export async function loadLandmarks(services, photo) {
   if (storedLandmarks !== undefined) {
     return storedLandmarks;
   }
-  const landmarks = await detectLandmarks(services, files.getDocumentUri(photo.fileUri));
+  const landmarks = await runWithScaledPhoto(
+    services,
+    { uri: files.getDocumentUri(photo.fileUri), maxLongEdge: DETECTION_LONG_EDGE },
+    (scaledUri) => detectLandmarks(services, scaledUri),
+  );
   await setPhotoLandmarks(database, photo.id, landmarks).catch(logger.logError);
   return landmarks;
 }
