@@ -27,17 +27,19 @@ export function useTimelapseExport() {
     };
   }, [directoryUri, dispatch, services]);
 
-  const [createVideo, failure] = useFallibleAction(async (options) => {
+  async function exportVideo(options, runningTask) {
+    // The suspended preview can still be creating a cutout that the export needs too.
+    await Promise.all(dispatch(libraryApi.util.getRunningQueriesThunk()));
     const outputDirectoryUri = `${directoryUri}/${services.ids.createId()}`;
-    setVideoUri(
-      await runTask((runningTask) =>
-        createTimelapse(
-          services,
-          { ...options, settings, outputDirectoryUri },
-          { ...runningTask, confirmOriginal: cutoutQuestion.askQuestion },
-        ),
-      ),
+    return createTimelapse(
+      services,
+      { ...options, settings, outputDirectoryUri },
+      { ...runningTask, confirmOriginal: cutoutQuestion.askQuestion },
     );
+  }
+
+  const [createVideo, failure] = useFallibleAction(async (options) => {
+    setVideoUri(await runTask((runningTask) => exportVideo(options, runningTask)));
   });
 
   return {

@@ -19,6 +19,7 @@ function LoopingPlayer({ uri }) {
     <VideoView
       player={player}
       fullscreenOptions={{ enable: false }}
+      allowsVideoFrameAnalysis={false}
       surfaceType="textureView"
       style={styles.video}
     />

@@ -1,5 +1,5 @@
 import { listKeepers } from '../db/keeperQueries';
-import { prepareFrame } from '../lib/timelapse/frames';
+import { preparePreviewFrame } from '../lib/timelapse/frames';
 import { callOperation, callRepository, CHECK_IN_TAGS, libraryApi } from './libraryApi';
 
 export const { useListTimelapsePhotosQuery, usePrepareFrameQuery } = libraryApi.injectEndpoints({
@@ -10,6 +10,6 @@ export const { useListTimelapsePhotosQuery, usePrepareFrameQuery } = libraryApi.
       ),
       providesTags: CHECK_IN_TAGS,
     }),
-    prepareFrame: build.query({ query: callOperation(prepareFrame) }),
+    prepareFrame: build.query({ query: callOperation(preparePreviewFrame) }),
   }),
 });

@@ -1,7 +1,5 @@
 import { TIMELAPSE_SIZE } from '../../constants/limits';
 import { THEMES } from '../../constants/theme';
-import { composeTransforms, fitAlignment, IDENTITY_TRANSFORM } from '../../domain/alignment';
-import { getCropTransform } from '../../domain/comparison';
 import { formatWeight } from '../../domain/measurements';
 import { formatPrepStage } from '../../domain/prep';
 import { joinDetails } from '../../domain/text';
@@ -21,32 +19,36 @@ const { colors } = THEMES.photo;
 const SOURCE_LONG_EDGE = 1920;
 const CAPTION = { margin: 36, padding: 24, height: 80, radius: 20, size: 40, baseline: 54 };
 
-async function getFrameTransform(services, photo, referencePhoto) {
-  const reference = { ...referencePhoto, landmarks: await loadLandmarks(services, referencePhoto) };
-  const transform = fitAlignment(reference, {
-    ...photo,
-    landmarks: await loadLandmarks(services, photo),
-  });
-  return transform ? composeTransforms(transform, getCropTransform(reference)) : IDENTITY_TRANSFORM;
-}
-
-/**
- * Returns { transform, cutoutPath } for the preview and the video. cutoutPath is null unless
- * hasCutout is set and succeeds. A photo that cannot be aligned is shown whole.
- */
-export async function prepareFrame(services, { photo, referencePhoto, isAligned, hasCutout }) {
-  const frame = { photo, transform: IDENTITY_TRANSFORM, cutoutPath: null };
+/** Returns the photo's landmarks, or null when it shows no person or detection fails. */
+export async function findLandmarks(services, photo) {
   try {
-    if (isAligned) {
-      frame.transform = await getFrameTransform(services, photo, referencePhoto);
-    }
-    if (hasCutout) {
-      frame.cutoutPath = await ensureCutout(services, { photoId: photo.id });
-    }
+    return await loadLandmarks(services, photo);
   } catch (error) {
     services.logger.logError(error);
+    return null;
   }
-  return frame;
+}
+
+/** Returns the path of the photo's cutout, or null when it shows no person or the cutout fails. */
+export async function findCutout(services, photo, { signal, onProgress } = {}) {
+  try {
+    return await ensureCutout(services, { photoId: photo.id, onProgress });
+  } catch (error) {
+    if (signal?.aborted) {
+      throw error;
+    }
+    services.logger.logError(error);
+    return null;
+  }
+}
+
+/** Returns { photo, landmarks, cutoutPath }. Both results are stored, so the export reuses them. */
+export async function preparePreviewFrame(services, { photo, isAligned, hasCutout }) {
+  return {
+    photo,
+    landmarks: isAligned ? await findLandmarks(services, photo) : null,
+    cutoutPath: hasCutout ? await findCutout(services, photo) : null,
+  };
 }
 
 export function formatFrameCaption({ show, localDate, weight }, units) {
@@ -90,7 +92,7 @@ function drawCaption(context, caption, typeface) {
   });
 }
 
-/** Writes a result of prepareFrame to uri as an opaque JPEG of TIMELAPSE_SIZE. */
+/** Writes the photo, or the cutout at cutoutPath, to uri as an opaque JPEG of TIMELAPSE_SIZE. */
 export function writeFrame(
   services,
   { photo, transform, cutoutPath },

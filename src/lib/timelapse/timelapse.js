@@ -1,31 +1,53 @@
 import { TIMELAPSE_MIN_FRAME_COUNT, TIMELAPSE_SIZE } from '../../constants/limits';
+import { IDENTITY_TRANSFORM } from '../../domain/alignment';
 import { createFileSlug } from '../../domain/paths';
 import { formatSlotName } from '../../domain/poses';
 import { throwIfAborted } from '../../utils/async';
 import { CodedError, runWithErrorCode } from '../../utils/CodedError';
 import { assertFreeSpace } from '../library/storage';
 import { runInTemporaryDirectory } from '../library/temporaryFiles';
-import { formatFrameCaption, prepareFrame, writeFrame } from './frames';
+import { findCutout, findLandmarks, formatFrameCaption, writeFrame } from './frames';
+import { getFrameTransforms } from './frameTransforms';
 
 // An upper bound for one frame's JPEG, cutout and video data.
 const BYTES_PER_FRAME = 4e6;
 const ENCODER_STALL_TIMEOUT_MS = 30000;
-const COMPOSITION_PROGRESS_SHARE = 0.85;
+const PROGRESS_RANGES = { alignment: [0, 0.3], composition: [0.3, 0.9], encoding: [0.9, 1] };
 
-async function writeFrames(services, options, { directoryUri, reportProgress, confirmOriginal }) {
+function getTotalProgress(phase, fraction) {
+  const [start, end] = PROGRESS_RANGES[phase];
+  return start + fraction * (end - start);
+}
+
+// The zoom depends on every photo, so all landmarks are needed before the first frame.
+async function loadTransforms(services, { photos, isAligned }, { reportProgress }) {
+  if (!isAligned) {
+    return photos.map(() => IDENTITY_TRANSFORM);
+  }
+  const detectedPhotos = [];
+  for (const [index, photo] of photos.entries()) {
+    await reportProgress(getTotalProgress('alignment', index / photos.length));
+    detectedPhotos.push({ ...photo, landmarks: await findLandmarks(services, photo) });
+  }
+  return getFrameTransforms(detectedPhotos);
+}
+
+async function writeFrames(services, options, task) {
   const { photos, hasCutout, hasCaptions, settings } = options;
+  const { directoryUri, signal, reportProgress, confirmOriginal } = task;
+  const transforms = await loadTransforms(services, options, task);
   const frameUris = [];
   for (const [index, photo] of photos.entries()) {
-    await reportProgress((COMPOSITION_PROGRESS_SHARE * index) / photos.length);
-    const frame = await prepareFrame(services, {
-      ...options,
-      photo,
-      referencePhoto: photos.at(-1),
-    });
-    const isCutoutMissing = hasCutout && !frame.cutoutPath;
+    const onProgress = (fraction) =>
+      reportProgress(getTotalProgress('composition', (index + fraction) / photos.length));
+    await onProgress(0);
+    const cutoutPath = hasCutout ? await findCutout(services, photo, { signal, onProgress }) : null;
+    throwIfAborted(signal);
+    const isCutoutMissing = hasCutout && !cutoutPath;
     if (!isCutoutMissing || (await confirmOriginal(photo))) {
       const uri = `${directoryUri}/${index}.jpg`;
       const caption = hasCaptions ? formatFrameCaption(photo, settings.units) : null;
+      const frame = { photo, transform: transforms[index], cutoutPath };
       await writeFrame(services, frame, { backdropId: settings.backdropId, caption, uri });
       frameUris.push(uri);
     }
@@ -37,15 +59,19 @@ async function writeFrames(services, options, { directoryUri, reportProgress, co
 async function encodeWithStallTimeout({ videoEncoder }, video, { signal, onProgress }) {
   throwIfAborted(signal);
   const controller = new AbortController();
-  signal.addEventListener('abort', () => controller.abort());
   let timerId;
   let latestFraction = -1;
 
   try {
     await new Promise((resolve, reject) => {
-      function handleStall() {
-        reject(new Error(`encodeVideo made no progress for ${ENCODER_STALL_TIMEOUT_MS} ms`));
+      // A stalled encoder may never settle, so this does not wait for its rejection.
+      function abortEncoding(message) {
+        reject(new Error(message));
         controller.abort();
+      }
+
+      function handleStall() {
+        abortEncoding(`encodeVideo made no progress for ${ENCODER_STALL_TIMEOUT_MS} ms`);
       }
 
       function handleProgress(fraction) {
@@ -53,10 +79,11 @@ async function encodeWithStallTimeout({ videoEncoder }, video, { signal, onProgr
           latestFraction = fraction;
           clearTimeout(timerId);
           timerId = setTimeout(handleStall, ENCODER_STALL_TIMEOUT_MS);
-          onProgress(COMPOSITION_PROGRESS_SHARE + fraction * (1 - COMPOSITION_PROGRESS_SHARE));
+          onProgress(getTotalProgress('encoding', fraction));
         }
       }
 
+      signal.addEventListener('abort', () => abortEncoding('encodeVideo was aborted'));
       handleProgress(0);
       videoEncoder
         .encodeVideo(video, { signal: controller.signal, onProgress: handleProgress })
