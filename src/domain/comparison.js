@@ -1,9 +1,14 @@
-import { FRAME_ASPECT_RATIO, getBodyBounds, getPointBounds, invertTransform } from './alignment';
-import { clampNumber } from './numbers';
+import { getBodyBounds, getPointBounds, invertTransform } from './alignment';
 
 // getBodyBounds is tight, and can miss the ends of hair and fingers.
 const BODY_MARGIN_FRACTION = 0.06;
-const MAX_CROP_SCALE = 1.5;
+// Android throws when it draws a bitmap of more than 100 MB, at 4 bytes per pixel.
+const MAX_BITMAP_PIXEL_COUNT = 25e6;
+
+/** Returns whether a photo is too large to be displayed at its full resolution. */
+export function exceedsBitmapLimit({ width, height }) {
+  return width * height > MAX_BITMAP_PIXEL_COUNT;
+}
 
 /** Returns the stored manual transform of movingPhoto onto referencePhoto, or null. */
 export function getManualTransform(referencePhoto, movingPhoto) {
@@ -35,25 +40,5 @@ export function getViewport(layers, paneSize) {
     centerX: (left + right) / 2,
     centerY: (top + bottom) / 2,
     frameHeight: Math.min(paneSize.width / (right - left), paneSize.height / (bottom - top)),
-  };
-}
-
-/** Returns the transform that zooms in on the athlete, hiding the edges that alignment uncovers. */
-export function getCropTransform(photo) {
-  const { centerX, centerY, frameHeight } = getViewport([{ photo }], {
-    width: FRAME_ASPECT_RATIO,
-    height: 1,
-  });
-  const scale = clampNumber(frameHeight, 1, MAX_CROP_SCALE);
-  const maxOffset = (scale - 1) / 2;
-  return {
-    scale,
-    rotate: 0,
-    dx: clampNumber(
-      -centerX * scale,
-      -maxOffset * FRAME_ASPECT_RATIO,
-      maxOffset * FRAME_ASPECT_RATIO,
-    ),
-    dy: clampNumber(-centerY * scale, -maxOffset, maxOffset),
   };
 }

@@ -14,39 +14,49 @@ const MAX_SCALE = 4;
 export function useTransformGesture({ transform, frameHeight, onChange }) {
   const { scale, rotate, dx, dy } = transform;
   const liveTransform = useSharedValue({ scale, rotate, dx, dy });
+  const hasUnreportedChange = useSharedValue(false);
 
   useEffect(() => {
-    liveTransform.set({ scale, rotate, dx, dy });
-  }, [liveTransform, scale, rotate, dx, dy]);
+    // A transform that arrives during a gesture is older than the one under the fingers.
+    if (!hasUnreportedChange.get()) {
+      liveTransform.set({ scale, rotate, dx, dy });
+    }
+  }, [hasUnreportedChange, liveTransform, scale, rotate, dx, dy]);
+
+  function updateTransform(changes) {
+    'worklet';
+    hasUnreportedChange.set(true);
+    liveTransform.set({ ...liveTransform.get(), ...changes });
+  }
 
   function reportTransform() {
     'worklet';
-    scheduleOnRN(onChange, liveTransform.get());
+    // The three gestures end together when the fingers lift.
+    if (hasUnreportedChange.get()) {
+      hasUnreportedChange.set(false);
+      scheduleOnRN(onChange, liveTransform.get());
+    }
   }
 
   function createTransformGesture() {
     const pinch = Gesture.Pinch()
       .onChange(({ scaleChange }) => {
-        const current = liveTransform.get();
-        liveTransform.set({
-          ...current,
-          scale: clampNumber(current.scale * scaleChange, MIN_SCALE, MAX_SCALE),
-        });
+        const nextScale = liveTransform.get().scale * scaleChange;
+        updateTransform({ scale: clampNumber(nextScale, MIN_SCALE, MAX_SCALE) });
       })
       .onEnd(reportTransform);
     const rotation = Gesture.Rotation()
       .onChange(({ rotationChange }) => {
-        const current = liveTransform.get();
-        liveTransform.set({ ...current, rotate: current.rotate + rotationChange });
+        updateTransform({ rotate: liveTransform.get().rotate + rotationChange });
       })
       .onEnd(reportTransform);
     const drag = Gesture.Pan()
       .averageTouches(true)
+      // Less than the distance at which the enclosing scroll view takes the touch.
       .minDistance(2)
       .onChange(({ changeX, changeY }) => {
         const current = liveTransform.get();
-        liveTransform.set({
-          ...current,
+        updateTransform({
           dx: current.dx + changeX / frameHeight,
           dy: current.dy + changeY / frameHeight,
         });

@@ -9,6 +9,7 @@ import TextButton from '../ui/TextButton';
 export const FAILURE_TITLES = {
   noPerson: 'Couldn’t find you in both photos',
   noFit: 'These two don’t line up',
+  failed: 'Couldn’t auto-align these photos',
 };
 
 const STATUS_TEXTS = { detecting: 'Aligning…', manual: 'By hand' };
@@ -45,7 +46,7 @@ export default function AlignmentControls({ alignment, isAdjusting, onAdjustingC
             <SwitchRow
               title="Auto-align"
               label="Auto-align"
-              value={STATUS_TEXTS[status]}
+              caption={STATUS_TEXTS[status]}
               isOn={isAuto}
               onChange={setIsAuto}
             />

@@ -1,9 +1,10 @@
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useStyles } from '../../context/ThemeContext';
-import { getViewport } from '../../domain/comparison';
+import { exceedsBitmapLimit, getViewport } from '../../domain/comparison';
 import { useTransformGesture } from '../../hooks/useTransformGesture';
 import { useZoom } from '../../hooks/useZoom';
 import StoredImage from '../ui/StoredImage';
@@ -12,6 +13,7 @@ import { getFrameStyle, getTransformStyle } from './frameStyles';
 /**
  * Draws two { photo, transform } layers side by side or, when mode is 'blend', one over the other at
  * the opacity of the shared value `blend`. Gestures zoom both layers, or with isAdjusting move the second.
+ * onPhotoLoad(photoId) is called when a layer's image has loaded.
  */
 export default function ComparisonPanes({
   layers,
@@ -21,6 +23,7 @@ export default function ComparisonPanes({
   activeIndex,
   isAdjusting = false,
   onAdjust,
+  onPhotoLoad,
 }) {
   const styles = useStyles(createStyles);
   const isBlend = mode === 'blend';
@@ -31,7 +34,7 @@ export default function ComparisonPanes({
   // Fitting the moving layer too would shift the view after every adjustment.
   const viewport = getViewport(isAdjusting ? layers.slice(0, 1) : layers, paneSize);
   const { frameHeight } = viewport;
-  const { zoomStyle, createZoomGesture } = useZoom(paneSize);
+  const { zoomStyle, createZoomGesture, resetZoom } = useZoom(paneSize);
   const { liveTransform, createTransformGesture } = useTransformGesture({
     transform: layers[1].transform,
     frameHeight,
@@ -42,10 +45,24 @@ export default function ComparisonPanes({
     opacity: isBlend ? blend.get() : 1,
   }));
 
+  // The transform gesture assumes an unzoomed pane.
+  const handleGestureModeChange = useEffectEvent(resetZoom);
+  useEffect(() => handleGestureModeChange(), [isAdjusting]);
+
+  function renderPhoto({ photo }) {
+    return (
+      <StoredImage
+        path={photo.fileUri}
+        allowDownscaling={exceedsBitmapLimit(photo)}
+        onLoad={() => onPhotoLoad?.(photo.id)}
+      />
+    );
+  }
+
   const frameStyle = getFrameStyle(viewport, paneSize);
   const frames = [
     <View key="reference" accessible role="img" aria-label="First photo" style={frameStyle}>
-      <StoredImage path={layers[0].photo.fileUri} allowDownscaling={false} />
+      {renderPhoto(layers[0])}
     </View>,
     <Animated.View
       key="moving"
@@ -54,7 +71,7 @@ export default function ComparisonPanes({
       aria-label="Second photo"
       style={[frameStyle, movingStyle]}
     >
-      <StoredImage path={layers[1].photo.fileUri} allowDownscaling={false} />
+      {renderPhoto(layers[1])}
     </Animated.View>,
   ];
   const paneContents = isBlend ? [frames] : frames;
@@ -67,12 +84,7 @@ export default function ComparisonPanes({
           gesture={isAdjusting ? createTransformGesture() : createZoomGesture()}
         >
           <View collapsable={false} style={[styles.pane, paneSize]}>
-            <Animated.View
-              style={[styles.content, !isAdjusting && zoomStyle]}
-              key={String(isAdjusting)}
-            >
-              {content}
-            </Animated.View>
+            <Animated.View style={[styles.content, zoomStyle]}>{content}</Animated.View>
             {!isBlend && index === activeIndex && <View style={styles.selection} />}
           </View>
         </GestureDetector>

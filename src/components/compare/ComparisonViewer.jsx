@@ -81,11 +81,14 @@ export default function ComparisonViewer({
           onValueChange={(value) => blend.set(value)}
         />
       )}
-      <ComparisonCaptions
-        comparison={comparison}
-        activeIndex={activeIndex}
-        onSelectSide={setActiveIndex}
-      />
+      {/* Without the captions, Reset and Done fit under the photos on a small screen. */}
+      {!isAdjusting && (
+        <ComparisonCaptions
+          comparison={comparison}
+          activeIndex={activeIndex}
+          onSelectSide={setActiveIndex}
+        />
+      )}
       <AlignmentControls
         alignment={alignment}
         isAdjusting={isAdjusting}

@@ -28,7 +28,10 @@ async function findAnyPair(database, { poseId, slotIndex }) {
   const photo = await findKeeper(database, { poseId, slotIndex });
   const latestPhotos = await listKeepers(database, { limit: 2 });
   const otherPhoto = latestPhotos.find((candidate) => candidate.id !== photo?.id);
-  return photo && otherPhoto ? [photo, otherPhoto] : null;
+  if (!photo || !otherPhoto) {
+    return null;
+  }
+  return photo.date < otherPhoto.date ? [photo, otherPhoto] : [otherPhoto, photo];
 }
 
 /**
@@ -98,15 +101,23 @@ export async function listShortcuts({ database }, photoId) {
     .map(({ title, photo }) => ({ title, photoId: photo.id }));
 }
 
+async function clearManualTransform(transaction, photoId, referencePhotoId) {
+  const { alignTransform } = await getPhoto(transaction, photoId);
+  if (alignTransform?.referencePhotoId === referencePhotoId) {
+    await updatePhoto(transaction, photoId, { alignTransform: null });
+  }
+}
+
 /** Stores the manual transform of a pair, or clears it when transform is null. */
 export function setManualTransform({ database }, { referencePhotoId, movingPhotoId, transform }) {
   return database.runTransaction(async (transaction) => {
-    const referencePhoto = await getPhoto(transaction, referencePhotoId);
-    if (referencePhoto.alignTransform?.referencePhotoId === movingPhotoId) {
-      await updatePhoto(transaction, referencePhotoId, { alignTransform: null });
+    await clearManualTransform(transaction, referencePhotoId, movingPhotoId);
+    if (transform) {
+      await updatePhoto(transaction, movingPhotoId, {
+        alignTransform: { ...transform, referencePhotoId },
+      });
+    } else {
+      await clearManualTransform(transaction, movingPhotoId, referencePhotoId);
     }
-    await updatePhoto(transaction, movingPhotoId, {
-      alignTransform: transform && { ...transform, referencePhotoId },
-    });
   });
 }

@@ -10,6 +10,7 @@ import Screen from '../../components/ui/Screen';
 import Stack from '../../components/ui/Stack';
 import StackHeader from '../../components/ui/StackHeader';
 import StoredImage from '../../components/ui/StoredImage';
+import { exceedsBitmapLimit } from '../../domain/comparison';
 import { formatSlotName } from '../../domain/poses';
 import { useCheckInCaption } from '../../hooks/useCheckInCaption';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -59,7 +60,7 @@ export default function PhotoDetailScreen({ navigation, route }) {
         <StoredImage
           path={isCutout ? pagePhoto.cutoutUri : pagePhoto.fileUri}
           label={`${formatSlotName(pagePhoto)}, ${isCutout ? 'cut out' : 'full size'}`}
-          allowDownscaling={pagePhoto !== photo}
+          allowDownscaling={pagePhoto !== photo || exceedsBitmapLimit(photo)}
         />
       </>
     );
