@@ -13,9 +13,14 @@ export function parseCaptureTime(exifDate, currentDate) {
 
 /** Gives each draft without a pose the next one of planPoses that the athlete has not assigned. */
 function suggestPoses(drafts, planPoses) {
-  const unusedPoses = planPoses.filter(
-    (pose) => !drafts.some((draft) => draft.pose?.poseId === pose.poseId),
-  );
+  const unusedPoses = [...planPoses];
+  // A plan can repeat a pose, so each assignment uses up one occurrence.
+  for (const draft of drafts) {
+    const usedIndex = unusedPoses.findIndex((pose) => pose.poseId === draft.pose?.poseId);
+    if (usedIndex >= 0) {
+      unusedPoses.splice(usedIndex, 1);
+    }
+  }
   return drafts.map((draft, index) => ({
     ...draft,
     pose: draft.pose ?? unusedPoses.shift() ?? planPoses[index % planPoses.length],

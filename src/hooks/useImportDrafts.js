@@ -21,7 +21,7 @@ export function useImportDrafts() {
     };
   }, [directoryUri, services]);
 
-  const [loadPhotos] = useAsyncAction(async (pickPhotos) => {
+  const [loadPhotos, isLoading] = useAsyncAction(async (pickPhotos) => {
     const pickedPhotos = await pickPhotos();
     if (pickedPhotos.length === 0) {
       return;
@@ -36,6 +36,7 @@ export function useImportDrafts() {
   return {
     drafts,
     unreadableNames,
+    isLoading,
     progress,
     cancelTask,
     pickFromPhotos: () => loadPhotos(() => photoPicker.pickFromPhotos(IMPORT_MAX_PHOTO_COUNT)),

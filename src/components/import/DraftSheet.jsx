@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useListPosesQuery } from '../../store/planEndpoints';
 import Button from '../ui/Button';
@@ -7,6 +7,7 @@ import FileImage from '../ui/FileImage';
 import Sheet from '../ui/Sheet';
 import Stack from '../ui/Stack';
 
+/** The photo stays in view while the poses scroll under it. */
 export default function DraftSheet({
   draft,
   title,
@@ -23,11 +24,11 @@ export default function DraftSheet({
     </Stack>
   );
   return (
-    <Sheet title={title} footer={footer} onClose={onClose}>
+    <Sheet title={title} footer={footer} hasList onClose={onClose}>
       <View style={styles.preview}>
         <FileImage uri={draft.thumbnailUri} label={draft.name} />
       </View>
-      <Stack isRow isWrapping style={styles.poses}>
+      <ScrollView style={styles.scroller} contentContainerStyle={styles.poses}>
         {poses.map(({ id, name }) => (
           <Chip
             key={id}
@@ -36,12 +37,19 @@ export default function DraftSheet({
             onPress={() => onSelectPose({ poseId: id, poseName: name })}
           />
         ))}
-      </Stack>
+      </ScrollView>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { height: 220 },
-  poses: { columnGap: SPACING.sm },
+  preview: { flex: 1, marginBottom: SPACING.sm },
+  scroller: { flexGrow: 0, maxHeight: '40%' },
+  poses: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
 });

@@ -15,6 +15,7 @@ import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import DiscardDialog from '../ui/DiscardDialog';
 import EmptyState from '../ui/EmptyState';
+import LoadingState from '../ui/LoadingState';
 import OptionRow from '../ui/OptionRow';
 import ProgressDialog from '../ui/ProgressDialog';
 import RowGroup from '../ui/RowGroup';
@@ -64,11 +65,16 @@ export default function ImportForm({ header, shows, initialShowId }) {
     return (
       <Screen header={header} footer={pickButtons}>
         {notices}
-        <EmptyState
-          icon="images-outline"
-          title="Bring in your older photos"
-          message={`Pick up to ${IMPORT_MAX_PHOTO_COUNT}. We group them by the day they were taken and remove their location.`}
-        />
+        {/* The system picker closes before it has copied or downloaded the photos. */}
+        {importer.isLoading ? (
+          <LoadingState />
+        ) : (
+          <EmptyState
+            icon="images-outline"
+            title="Bring in your older photos"
+            message={`Pick up to ${IMPORT_MAX_PHOTO_COUNT}. We group them by the day they were taken and remove their location.`}
+          />
+        )}
         {importer.progress !== null && (
           <ProgressDialog
             icon="images-outline"

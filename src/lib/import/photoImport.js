@@ -6,6 +6,7 @@ import { parseCaptureTime } from '../../domain/importDrafts';
 import { getThumbnailPath } from '../../domain/paths';
 import { THUMBNAIL_OPTIONS } from '../library/derivedFiles';
 import { assertFreeSpace, commitFiles, getPhotoPath } from '../library/storage';
+import { discardDirectory } from '../library/temporaryFiles';
 
 const PHOTO_OPTIONS = { maxLongEdge: IMPORT_LONG_EDGE, quality: 0.92 };
 
@@ -31,7 +32,7 @@ async function createDraft({ clock, files, ids, images }, pickedPhoto, directory
 
 /**
  * Re-encodes picked photos into directoryUri, upright and without metadata, and deletes the
- * picker's copies. Returns { drafts, unreadableNames }.
+ * picker's copies. Returns { drafts, unreadableNames }. A rejection deletes directoryUri.
  */
 export async function createDrafts(services, { pickedPhotos, directoryUri, reportProgress }) {
   const { files, logger } = services;
@@ -49,6 +50,9 @@ export async function createDrafts(services, { pickedPhotos, directoryUri, repor
       }
     }
     return { drafts, unreadableNames };
+  } catch (error) {
+    await discardDirectory(services, directoryUri);
+    throw error;
   } finally {
     await Promise.all(pickedPhotos.map(({ uri }) => files.deleteFile(uri).catch(logger.logError)));
   }
@@ -107,6 +111,9 @@ export async function saveDrafts(services, { showId, groups }) {
       { uri, path: getPhotoPath(id), isSourceKept: true },
       { uri: thumbnailUri, path: getThumbnailPath(getPhotoPath(id)), isSourceKept: true },
     ]);
+  const fileSizes = await Promise.all(newFiles.map(({ uri }) => services.files.getFileSize(uri)));
+  const totalBytes = fileSizes.reduce((sum, size) => sum + size, 0);
+  await assertFreeSpace(services, totalBytes);
   await commitFiles(services, newFiles, async (transaction) => {
     for (const { localDate, drafts } of groups) {
       const checkInId = await findOrCreateCheckIn(services, transaction, {

@@ -17,7 +17,12 @@ export default function PhotoImportScreen({ route }) {
       </Screen>
     );
   }
+  const defaultShow = shows.find((show) => show.isActive) ?? shows[0];
   return (
-    <ImportForm header={header} shows={shows} initialShowId={route.params.showId ?? shows[0].id} />
+    <ImportForm
+      header={header}
+      shows={shows}
+      initialShowId={route.params.showId ?? defaultShow.id}
+    />
   );
 }
