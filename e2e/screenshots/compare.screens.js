@@ -6,6 +6,7 @@ const {
   openTab,
   pressButton,
   selectOption,
+  setFakeState,
 } = require('../support/preview');
 const { captureScreen } = require('../support/screenshots');
 
@@ -50,6 +51,54 @@ test('cutout', async ({ page }) => {
   await pressButton(page, 'Remove background');
   await selectOption(page, 'Stage backdrop');
   await captureScreen(page, 'photo-cutout');
+  await selectOption(page, 'White backdrop');
+  await captureScreen(page, 'photo-cutout-white');
+});
+
+test('work in progress', async ({ page }) => {
+  await page.evaluate(() => {
+    globalThis.previewServices.images.encodeJpeg = () => new Promise(() => {});
+  });
+  await pressButton(page, 'Compare');
+  await captureScreen(page, 'compare-aligning');
+  await pressButton(page, 'Go back');
+  await pressButton(page, /^Photo, 12 weeks out/);
+  await pressButton(page, 'Remove background');
+  await captureScreen(page, 'photo-cutout-progress');
+});
+
+test('no photos', async ({ page }) => {
+  await openPreview(page, { scenario: 'new-show' });
+  await openTab(page, 'Library');
+  await pressButton(page, 'Compare');
+  await captureScreen(page, 'compare-empty');
+  await pressButton(page, 'Go back');
+  await pressButton(page, 'Timelapse');
+  await captureScreen(page, 'timelapse-empty');
+});
+
+test('unreadable import', async ({ page }) => {
+  await page.evaluate(async () => {
+    const { photoPicker, samples } = globalThis.previewServices;
+    const bytes = await samples.readSample('male/front-1');
+    photoPicker.selection = [
+      { name: 'IMG_0412.HEIC', bytes: new Uint8Array(8) },
+      { name: 'IMG_0413.jpg', bytes, exifDate: '2023-03-04T08:00:00' },
+    ];
+  });
+  await pressButton(page, 'Import photos');
+  await pressButton(page, 'Choose from Files');
+  await expectText(page, 'Couldn’t read 1 file');
+  await captureScreen(page, 'import-unreadable');
+});
+
+test('timelapse on a full phone', async ({ page }) => {
+  await pressButton(page, 'Timelapse');
+  await pressButton(page, 'Pause preview');
+  await setFakeState(page, 'files', { freeBytes: 50e6 });
+  await pressButton(page, /^Create video/);
+  await expectText(page, 'Couldn’t create the video');
+  await captureScreen(page, 'timelapse-low-storage');
 });
 
 test('no person', async ({ page }) => {
