@@ -30,7 +30,7 @@ function formatSection(heading, lines) {
 }
 
 export function formatSummary(report) {
-  const { checkIn, measurements, recentWeights } = report;
+  const { checkIn, measurements, poses, recentWeights } = report;
   const sections = [
     formatSection(formatReportTitle(report), [
       `${formatFullDate(checkIn.localDate)}, ${checkIn.localTime}`,
@@ -51,6 +51,10 @@ export function formatSummary(report) {
       ),
     ),
     formatSection('Note', checkIn.note ? [checkIn.note] : []),
+    formatSection(
+      'Photos that couldn’t be read',
+      poses.filter((pose) => pose.isMissing).map((pose) => formatSlotName(pose.photo)),
+    ),
   ];
   return `${sections.filter(Boolean).join('\n\n')}\n`;
 }

@@ -34,7 +34,11 @@ export default function CheckInStatusRow({ checkIn, link }) {
   const status = getCheckInStatus(link, checkIn.id);
   const menuItems = link.pendingCheckInIds.includes(checkIn.id)
     ? [
-        { icon: 'paper-plane-outline', title: 'Send now', onPress: () => sendToCoach(checkIn.id) },
+        {
+          icon: 'paper-plane-outline',
+          title: 'Send now',
+          onPress: () => sendToCoach(checkIn.id, { isImmediate: true }),
+        },
         {
           icon: 'close-circle-outline',
           tone: 'danger',

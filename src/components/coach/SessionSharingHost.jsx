@@ -4,6 +4,7 @@ import { useServices } from '../../context/ServicesContext';
 import { SessionSharingContext } from '../../context/SessionSharingContext';
 import { useToast } from '../../context/ToastContext';
 import { isFolderConnected } from '../../domain/coachStatus';
+import { formatCount } from '../../domain/text';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useProgressTask } from '../../hooks/useProgressTask';
 import { useSettings } from '../../hooks/useSettings';
@@ -32,9 +33,22 @@ export default function SessionSharingHost({ children }) {
   const { progress, runTask, cancelTask } = useProgressTask();
   const [unconfirmedCheckInId, setUnconfirmedCheckInId] = useState(null);
 
+  function handleMissingPhotos(photoCount) {
+    showToast({
+      message: `Left out ${formatCount(photoCount, 'photo')} that couldn’t be read.`,
+      tone: 'danger',
+    });
+  }
+
   function sharePackage(checkInId, email) {
     return runTask(({ reportProgress }) =>
-      shareSessionPackage(services, { checkInId, email, settings, reportProgress }),
+      shareSessionPackage(services, {
+        checkInId,
+        email,
+        settings,
+        reportProgress,
+        onMissingPhotos: handleMissingPhotos,
+      }),
     );
   }
 
@@ -48,9 +62,10 @@ export default function SessionSharingHost({ children }) {
     'Couldn’t export the check-in. Check your free space and try again.',
   );
 
-  const [sendToCoach] = useAsyncAction(async (checkInId) => {
+  const [sendToCoach] = useAsyncAction(async (checkInId, { isImmediate = false } = {}) => {
     const isOnline = await services.network.isOnline();
-    if (link.method === 'folder' || !isOnline) {
+    // isImmediate leaves an e-mail to the mail app's outbox: the system can misreport a connection.
+    if (link.method === 'folder' || (!isOnline && !isImmediate)) {
       await dispatch(queueCheckIn(checkInId));
       showToast({ message: getQueuedMessage(link, isOnline) });
       return;

@@ -10,6 +10,7 @@ import { loadSessionReport } from './sessionReport';
 const IMAGES_MAX_BYTES = 14.5e6;
 const PHOTO_LONG_EDGES = [2400, 1800, 1350, 1000, 750];
 const PHOTO_QUALITY = 0.85;
+const SHEET_PROGRESS_SHARE = 0.3;
 
 /** Writes the photo, without metadata, at the largest size that fits maxBytes. */
 async function writePhoto({ files, images }, { sourceUri, targetUri, maxBytes }) {
@@ -23,21 +24,37 @@ async function writePhoto({ files, images }, { sourceUri, targetUri, maxBytes })
   throw new Error(`Cannot reduce ${sourceUri} to maxBytes ${maxBytes}`);
 }
 
-/** Writes the contact sheet, keepers and summary to directoryUri. Returns { uris, subject, message }. */
+/**
+ * Writes the contact sheet, keepers and summary to directoryUri. Returns { uris, subject, message }.
+ * An unreadable keeper is left out, named in the summary and counted in onMissingPhotos(photoCount).
+ */
 export async function writeSessionPackage(
   services,
-  { checkInId, settings, directoryUri, reportProgress },
+  { checkInId, settings, directoryUri, reportProgress, onMissingPhotos },
 ) {
   const { database, files } = services;
-  const report = await loadSessionReport(services, await getCheckIn(database, checkInId), settings);
+  const checkIn = await getCheckIn(database, checkInId);
+  if (checkIn?.status !== 'saved') {
+    throw new Error(`Check-in ${checkInId} has status ${checkIn?.status}; expected saved`);
+  }
+  const report = await loadSessionReport(services, checkIn, settings);
+  const photos = report.poses.filter((pose) => !pose.isMissing).map((pose) => pose.photo);
+  if (photos.length < report.poses.length) {
+    onMissingPhotos?.(report.poses.length - photos.length);
+  }
   const contactSheetUri = `${directoryUri}/${report.filePrefix}_00-contact-sheet.jpg`;
-  await writeContactSheet(services, report, contactSheetUri);
+  await writeContactSheet(services, {
+    report,
+    uri: contactSheetUri,
+    reportProgress: (fraction) => reportProgress(fraction * SHEET_PROGRESS_SHARE),
+  });
 
-  const maxBytes =
-    (IMAGES_MAX_BYTES - (await files.getFileSize(contactSheetUri))) / report.poses.length;
+  const maxBytes = (IMAGES_MAX_BYTES - (await files.getFileSize(contactSheetUri))) / photos.length;
   const photoUris = [];
-  for (const { photo } of report.poses) {
-    await reportProgress((photoUris.length + 1) / (report.poses.length + 1));
+  for (const photo of photos) {
+    await reportProgress(
+      SHEET_PROGRESS_SHARE + (1 - SHEET_PROGRESS_SHARE) * (photoUris.length / photos.length),
+    );
     const targetUri = `${directoryUri}/${getPhotoFileName(report, photo)}`;
     await writePhoto(services, {
       sourceUri: files.getDocumentUri(photo.fileUri),

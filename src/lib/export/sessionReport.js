@@ -9,6 +9,7 @@ import { convertMeasurement, getDisplayUnit } from '../../domain/units';
 
 const RECENT_WEIGHT_COUNT = 7;
 const MEASUREMENT_MAX_AGE_DAYS = 6;
+const JPEG_SIGNATURE = [0xff, 0xd8];
 
 async function listRecentEntries(database, metric, { toDate, units }) {
   const entries = await listMetricEntries(database, {
@@ -29,6 +30,7 @@ async function listWeekMeasurements(database, options) {
     ) {
       measurements.push({
         ...entries[0],
+        metric: metric.id,
         name: metric.name,
         weeklyChange: getWeeklyChange(entries),
       });
@@ -48,14 +50,25 @@ async function getFilePrefix(database, { id, localDate, localTime }) {
   return `${localDate}_${localTime.replace(':', '')}${ordinal > 1 ? `-${ordinal}` : ''}`;
 }
 
+/** Returns false for a file that is absent or is not a JPEG, which no retry could send. */
+async function hasOriginal(files, photo) {
+  const uri = files.getDocumentUri(photo.fileUri);
+  if (!(await files.hasFile(uri))) {
+    return false;
+  }
+  const header = await files.readHeader(uri, JPEG_SIGNATURE.length);
+  return JPEG_SIGNATURE.every((byte, index) => header[index] === byte);
+}
+
 /** Collects everything that a session package states about a saved check-in, as of its date. */
-export async function loadSessionReport({ database }, checkIn, { athleteName, units }) {
+export async function loadSessionReport({ database, files }, checkIn, { athleteName, units }) {
   const options = { toDate: checkIn.localDate, units };
   const poses = [];
   for (const photo of await listKeepers(database, { checkInId: checkIn.id })) {
     const { showId, poseId, slotIndex } = photo;
     poses.push({
       photo,
+      isMissing: !(await hasOriginal(files, photo)),
       previousPhoto: await findKeeper(database, {
         showId,
         poseId,
