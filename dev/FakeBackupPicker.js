@@ -1,4 +1,5 @@
 import { getFileName } from '../src/domain/paths';
+import { throwIfAborted } from '../src/utils/async';
 
 const EXTERNAL_DIRECTORY_URI = 'content://backups';
 
@@ -11,11 +12,7 @@ export class FakeBackupPicker {
   }
 
   async pickDestination() {
-    return this.isCancelled
-      ? null
-      : {
-          writeFile: async (uri) => this.addFile(getFileName(uri), await this.files.readBytes(uri)),
-        };
+    return this.isCancelled ? null : { writeFile: (uri, signal) => this.copyFile(uri, signal) };
   }
 
   async pickFile() {
@@ -25,7 +22,13 @@ export class FakeBackupPicker {
       : { uri, size: this.files.getEntry(uri).length, isTemporaryCopy: false };
   }
 
-  // The method below is not part of the service.
+  // The methods below are not part of the service.
+
+  async copyFile(uri, signal) {
+    const bytes = await this.files.readBytes(uri);
+    throwIfAborted(signal);
+    this.addFile(getFileName(uri), bytes);
+  }
 
   addFile(name, bytes) {
     this.files.removeEntry(`${EXTERNAL_DIRECTORY_URI}/${name}`);

@@ -1,3 +1,7 @@
+const DATE_GLOB = '[0-9][0-9][0-9][0-9]-[0-9][0-9]-[0-9][0-9]';
+const TIME_GLOB = '[0-9][0-9]:[0-9][0-9]';
+const UNSAFE_ID_GLOB = '*[^0-9A-Za-z_-]*';
+
 /** Writes a consistent copy of the database to a path that must not exist. */
 export async function writeSnapshot(database, path) {
   await database.runStatement('VACUUM INTO ?', [path]);
@@ -20,6 +24,33 @@ export function listPhotoFiles(database) {
   return database.queryRows(
     'SELECT id, checkInId, poseId, slotIndex, isKeeper, fileUri, thumbnailUri, cutoutUri FROM photos',
   );
+}
+
+/** Returns an id, date or time that is not safe as part of a file name, or null. */
+export async function findUnsafeNamePart(database) {
+  const row = await database.queryRow(
+    `SELECT localDate AS value FROM checkIns WHERE localDate NOT GLOB ?1
+     UNION ALL SELECT localTime FROM checkIns WHERE localTime NOT GLOB ?2
+     UNION ALL SELECT id FROM checkIns WHERE id GLOB ?3
+     UNION ALL SELECT id FROM photos WHERE id GLOB ?3
+     UNION ALL SELECT id FROM poseTemplates WHERE id GLOB ?3
+     UNION ALL SELECT id FROM shows WHERE id GLOB ?3`,
+    [DATE_GLOB, TIME_GLOB, UNSAFE_ID_GLOB],
+  );
+  return row && row.value;
+}
+
+/** Call before migrating, which would turn any other SQLite file into an empty library. */
+export async function assertAppSchema(database) {
+  const { user_version: version } = await database.queryRow('PRAGMA user_version');
+  if (version < 1) {
+    throw new Error(`The database has user_version ${version}; expected at least 1`);
+  }
+  // A trigger could rewrite a stored path after it has been validated.
+  const trigger = await database.queryRow("SELECT name FROM sqlite_master WHERE type = 'trigger'");
+  if (trigger) {
+    throw new Error(`The database has the unexpected trigger ${trigger.name}`);
+  }
 }
 
 /** Throws unless the file structure, constraints, foreign keys and JSON columns are valid. */

@@ -1,4 +1,4 @@
-import { object, string } from 'yup';
+import { number, object, string } from 'yup';
 import { BACKUP_MAX_ENTRY_COUNT } from '../constants/limits';
 import { DATABASE_FILE_NAME, MANIFEST_FILE_NAME } from '../constants/storagePaths';
 import { CodedError } from '../utils/CodedError';
@@ -19,6 +19,7 @@ const PREFERENCES_SCHEMA = object({
 });
 
 const MANIFEST_SCHEMA = object({
+  formatVersion: number().required().integer().min(1),
   createdAt: string().required().datetime(),
   preferences: PREFERENCES_SCHEMA,
 });
@@ -33,7 +34,7 @@ export function createManifest(settings, createdAt) {
   };
 }
 
-/** Returns { createdAt, preferences }, without any other key that the file holds. */
+/** Returns { formatVersion, createdAt, preferences }, without any other key that the file holds. */
 export function validateManifest(manifest) {
   if (manifest?.app !== APP_ID) {
     throw new CodedError('foreign', `Manifest app is ${manifest?.app}; expected ${APP_ID}`);

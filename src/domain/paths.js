@@ -18,6 +18,11 @@ export function getCutoutPath(photoPath) {
   return photoPath.replace(/(\.jpg)?$/, '-cutout.png');
 }
 
+/** Returns whether path names a thumbnail or a cutout. */
+export function isDerivedPath(path) {
+  return /-(thumbnail\.jpg|cutout\.png)$/.test(path);
+}
+
 /** Returns whether path names a file directly inside PHOTO_DIRECTORY. */
 export function isPhotoPath(path) {
   return (

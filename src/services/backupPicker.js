@@ -1,25 +1,35 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { throwIfAborted } from '../utils/async';
 
 const CANCELLATION_CODES = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
 
-/** Copies the file at uri into directory. Throws, leaving no partial copy, unless the sizes match. */
-async function copyVerified(uri, directory) {
+/** Another app can have added a file meanwhile, so a new entry is not necessarily the copy. */
+function findCopy(directory, newEntries, fileName) {
+  const namedEntry = newEntries.find((entry) => entry.name === fileName);
+  if (namedEntry) {
+    return namedEntry;
+  }
+  // The name of a cloud provider's entry is its document id; only info() lists display names.
+  const isOnlyNewEntry = newEntries.length === 1 && directory.info().files.includes(fileName);
+  return isOnlyNewEntry ? newEntries[0] : null;
+}
+
+/** Copies the file at uri into directory. Deletes the copy and throws if it is short or cancelled. */
+async function copyVerified(uri, directory, signal) {
   const source = new File(uri);
   // A content:// provider assigns the URI of the copy, so it is found by comparing listings.
   const previousUris = new Set(directory.list().map((entry) => entry.uri));
   const listNewEntries = () => directory.list().filter((entry) => !previousUris.has(entry.uri));
   try {
     await source.copy(directory);
+    throwIfAborted(signal);
     if (!listNewEntries().some((entry) => entry.size === source.size)) {
       throw new Error(`No copy of ${source.size} bytes exists in ${directory.uri}`);
     }
   } catch (error) {
-    // Another app can have added a file meanwhile, so only an entry with our name is deleted.
-    listNewEntries()
-      .find((entry) => entry.name === source.name)
-      ?.delete();
+    findCopy(directory, listNewEntries(), source.name)?.delete();
     throw error;
   }
 }
@@ -27,11 +37,11 @@ async function copyVerified(uri, directory) {
 /** Both pickers resolve with null when cancelled. */
 export function createBackupPicker() {
   return {
-    /** Resolves with { writeFile(uri) }. */
+    /** Resolves with { writeFile(uri, signal) }. */
     async pickDestination() {
       try {
         const directory = await Directory.pickDirectoryAsync();
-        return { writeFile: (uri) => copyVerified(uri, directory) };
+        return { writeFile: (uri, signal) => copyVerified(uri, directory, signal) };
       } catch (error) {
         if (CANCELLATION_CODES.includes(error.code)) {
           return null;

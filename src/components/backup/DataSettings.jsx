@@ -1,18 +1,23 @@
+import { useEffect, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { formatShortDate, getLocalDate } from '../../domain/dates';
 import { formatByteCount, joinDetails } from '../../domain/text';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useSaveSettings, useSettings } from '../../hooks/useSettings';
+import { listRecoveredPhotoUris } from '../../lib/backup/replacedLibrary';
 import AppLockRow from '../privacy/AppLockRow';
 import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
 import SwitchRow from '../ui/SwitchRow';
 import BackupFlow from './BackupFlow';
+import RecoveredPhotosRow from './RecoveredPhotosRow';
 import RestoreFlow from './RestoreFlow';
 
 export default function DataSettings() {
   const currentDate = useCurrentDate();
-  const { screenPrivacy } = useServices();
+  const services = useServices();
+  const { logger, screenPrivacy } = services;
+  const [recoveredPhotoCount, setRecoveredPhotoCount] = useState(0);
   const { lastBackupAt, lastBackupBytes, isSwitcherCoverEnabled } = useSettings();
   const saveSettings = useSaveSettings();
   const backupCaption = lastBackupAt
@@ -21,6 +26,12 @@ export default function DataSettings() {
         lastBackupBytes && formatByteCount(lastBackupBytes),
       )
     : 'No backup yet';
+
+  useEffect(() => {
+    listRecoveredPhotoUris(services)
+      .then((uris) => setRecoveredPhotoCount(uris.length))
+      .catch(logger.logError);
+  }, [logger, services]);
 
   return (
     <RowGroup>
@@ -44,6 +55,12 @@ export default function DataSettings() {
           />
         )}
       />
+      {recoveredPhotoCount > 0 && (
+        <RecoveredPhotosRow
+          photoCount={recoveredPhotoCount}
+          onDeleted={() => setRecoveredPhotoCount(0)}
+        />
+      )}
       <AppLockRow />
       <SwitchRow
         icon="eye-off-outline"

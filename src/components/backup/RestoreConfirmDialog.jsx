@@ -5,36 +5,67 @@ import { formatFullDate, getLocalDate } from '../../domain/dates';
 import { formatCount } from '../../domain/text';
 import AppText from '../ui/AppText';
 import ConfirmDialog from '../ui/ConfirmDialog';
+import Dialog from '../ui/Dialog';
 
 /** Both are library summaries. `current` is null when the library on the phone cannot be read. */
 export default function RestoreConfirmDialog({ current, backup, onAnswer }) {
   const styles = useStyles(createStyles);
+  const backupDate = formatFullDate(getLocalDate(backup.createdAt));
+  const warnings = listWarnings(current, backup).map((warning) => (
+    <AppText key={warning} variant="bodyStrong" tone="warning" isCentered>
+      {warning}
+    </AppText>
+  ));
+
+  if (current?.showCount === 0 && current.measurementCount === 0) {
+    return (
+      <Dialog
+        icon="refresh"
+        title="Restore this backup?"
+        message={`It was made on ${backupDate}.`}
+        actions={[
+          { title: 'Cancel', variant: 'secondary', onPress: () => onAnswer(false) },
+          { title: 'Restore', onPress: () => onAnswer(true) },
+        ]}
+        onClose={() => onAnswer(false)}
+      >
+        {warnings}
+        <View style={styles.columns}>
+          <SummaryColumn title="Backup" summary={backup} />
+        </View>
+      </Dialog>
+    );
+  }
   return (
     <ConfirmDialog
       icon="refresh"
       title="Replace your library?"
-      message={`Everything on this phone is replaced by the backup from ${formatFullDate(getLocalDate(backup.createdAt))}. This can’t be undone.`}
+      message={`The backup from ${backupDate} takes its place. This can’t be undone.`}
       confirmTitle="Replace"
       onConfirm={() => onAnswer(true)}
       onCancel={() => onAnswer(false)}
     >
+      {warnings}
       <View style={styles.columns}>
         <SummaryColumn title="This phone" summary={current} />
         <SummaryColumn title="Backup" summary={backup} />
       </View>
-      {backup.missingPhotoCount > 0 && (
-        <AppText variant="bodyStrong" tone="warning" isCentered>
-          The backup is missing {formatCount(backup.missingPhotoCount, 'photo')}. You can restore
-          the rest.
-        </AppText>
-      )}
     </ConfirmDialog>
   );
 }
 
+function listWarnings(current, backup) {
+  return [
+    backup.missingPhotoCount > 0 &&
+      `The backup is missing ${formatCount(backup.missingPhotoCount, 'photo')}. You can restore the rest.`,
+    current?.pendingCheckInCount > 0 &&
+      `${formatCount(current.pendingCheckInCount, 'check-in')} waiting for your coach won’t be sent.`,
+  ].filter(Boolean);
+}
+
 function formatSummaryLines(summary) {
   if (!summary) {
-    return ['Can’t be read.', 'Photos that aren’t in the backup are deleted.'];
+    return ['Can’t be read.', 'Photos that aren’t in the backup are kept in Settings.'];
   }
   return [
     formatCount(summary.showCount, 'show'),

@@ -1,10 +1,14 @@
 import { useRestartApp } from '../../context/RestartContext';
 import { useServices } from '../../context/ServicesContext';
-import { getLibrarySummary } from '../../db/backupQueries';
 import { useFallibleAction } from '../../hooks/useAsyncAction';
 import { useProgressTask } from '../../hooks/useProgressTask';
 import { useQuestion } from '../../hooks/useQuestion';
-import { commitRestore, discardStagedRestore, stageRestore } from '../../lib/backup/restore';
+import {
+  commitRestore,
+  discardStagedRestore,
+  readCurrentSummary,
+  stageRestore,
+} from '../../lib/backup/restore';
 import NoticeDialog from '../ui/NoticeDialog';
 import ProgressDialog from '../ui/ProgressDialog';
 import RestoreConfirmDialog from './RestoreConfirmDialog';
@@ -18,19 +22,11 @@ const FAILURE_MESSAGES = {
   unsafePath: 'This file points outside the app’s library, so it isn’t safe to restore.',
   tooManyEntries: 'This file holds more than 200,000 items, which is more than a backup can.',
   lowStorage: 'There isn’t enough free space. Restoring needs about twice the backup’s size.',
+  storageFailure:
+    'Your phone couldn’t store the backup’s photos. Keep the file, free up some space and try again.',
 };
 const DEFAULT_FAILURE_MESSAGE =
   'The file couldn’t be read. Make sure it’s downloaded, then try again.';
-
-/** Returns null when the database is not open or cannot be read, which must not prevent a restore. */
-async function readCurrentSummary({ database, logger }) {
-  try {
-    return database ? await getLibrarySummary(database) : null;
-  } catch (error) {
-    logger.logError(error);
-    return null;
-  }
-}
 
 /** Renders renderTrigger(startRestore) and the dialogs of a restore. It needs no store or database. */
 export default function RestoreFlow({ renderTrigger }) {
@@ -46,8 +42,9 @@ export default function RestoreFlow({ renderTrigger }) {
     if (!backup) {
       return;
     }
-    if (await askQuestion({ backup, current: await readCurrentSummary(services) })) {
-      await commitRestore(services);
+    const current = await readCurrentSummary(services);
+    if (await askQuestion({ backup, current })) {
+      await commitRestore(services, { shouldRecoverPhotos: current === null });
       restartApp();
     } else {
       await discardStagedRestore(services);

@@ -64,7 +64,7 @@ export async function createBackup(
     await verifyZip(services, zipUri, sourceFiles);
     const byteCount = await files.getFileSize(zipUri);
     await reportProgress(ZIP_PROGRESS_SHARE);
-    await destination.writeFile(zipUri);
+    await destination.writeFile(zipUri, signal);
     return { createdAt, byteCount };
   });
 }

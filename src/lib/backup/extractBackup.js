@@ -30,6 +30,19 @@ async function listValidEntries({ archive, files }, zipUri) {
   return entries;
 }
 
+// The iOS backend ignores an error from closing an extracted file, which leaves that file short.
+async function assertExtractedSizes({ files }, directoryUri, entries) {
+  const sizesByPath = new Map(entries.map(({ path, size }) => [path, size]));
+  const extractedFiles = await files.listFiles(directoryUri);
+  const shortFile = extractedFiles.find(({ name, size }) => size < sizesByPath.get(name));
+  if (shortFile) {
+    throw new CodedError(
+      'storageFailure',
+      `Extracted ${shortFile.size} bytes of ${shortFile.name}; expected ${sizesByPath.get(shortFile.name)}`,
+    );
+  }
+}
+
 /** Throws a CodedError for a manifest that is not ours, is newer, or is invalid. */
 export async function readManifest({ files }, directoryUri) {
   const text = await files.readText(`${directoryUri}/${MANIFEST_FILE_NAME}`);
@@ -59,6 +72,7 @@ export function extractBackup(services, { pickedFile, stagingUri }, { signal, on
     await runWithErrorCode('truncated', () =>
       archive.extractZip(zipUri, photoDirectoryUri, { signal, onProgress }),
     );
+    await assertExtractedSizes(services, photoDirectoryUri, entries);
     for (const fileName of [DATABASE_FILE_NAME, MANIFEST_FILE_NAME]) {
       await files.moveFile(`${photoDirectoryUri}/${fileName}`, `${stagingUri}/${fileName}`);
     }

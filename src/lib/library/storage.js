@@ -2,6 +2,10 @@ import { FREE_SPACE_MARGIN_BYTES } from '../../constants/limits';
 import { PHOTO_DIRECTORY } from '../../constants/storagePaths';
 import { CodedError } from '../../utils/CodedError';
 
+// The zip library and SQLite distinguish a failed disk operation from bad data only in the message.
+const STORAGE_FAILURE_PATTERN =
+  /\b(ENOSPC|EIO|No space left|failed to write|disk is full|disk I\/O error)\b/;
+
 export function getPhotoPath(photoId) {
   return `${PHOTO_DIRECTORY}/${photoId}.jpg`;
 }
@@ -17,6 +21,12 @@ export async function assertFreeSpace({ files }, requiredBytes = 0) {
       `freeBytes is ${freeBytes}; expected at least ${minimumBytes}`,
     );
   }
+}
+
+/** Returns whether error, or the error that a CodedError wraps, reports a full or failing disk. */
+export function isStorageFailure(error) {
+  const nativeError = error instanceof CodedError ? error.cause : error;
+  return STORAGE_FAILURE_PATTERN.test(nativeError?.message ?? '');
 }
 
 /**
