@@ -30,6 +30,16 @@ export function getCheckInStatus(link, checkInId) {
     : { title: 'Not sent', tone: 'secondary' };
 }
 
+function createOfflineNotice(message) {
+  return {
+    icon: 'cloud-offline-outline',
+    tone: 'warning',
+    title: 'You’re offline',
+    message,
+    action: 'retry',
+  };
+}
+
 /** Returns the banner for the queue, or null. `action` is 'reconnect', 'retry', 'send' or null. */
 export function getQueueNotice({ link, isOnline, syncStatus }) {
   const pendingText = formatCount(link.pendingCheckInIds.length, 'check-in');
@@ -39,12 +49,15 @@ export function getQueueNotice({ link, isOnline, syncStatus }) {
       icon: 'unlink-outline',
       tone: 'danger',
       title: 'Coach folder is out of reach',
-      message: 'Pick it again to keep syncing. Nothing is lost.',
+      message: 'Check that your cloud has space, or pick it again. Nothing is lost.',
       action: 'reconnect',
     };
   }
   if (link.pendingCheckInIds.length === 0) {
-    return null;
+    const isWaitingForSetup = isFolder && link.folderState === 'recreating' && !isOnline;
+    return isWaitingForSetup
+      ? createOfflineNotice('The folder will be set up when you reconnect.')
+      : null;
   }
   if (isFolder && link.folderState === 'disconnected') {
     return {
@@ -55,15 +68,10 @@ export function getQueueNotice({ link, isOnline, syncStatus }) {
       action: 'reconnect',
     };
   }
-  if (!isOnline || (isFolder && syncStatus === 'offline')) {
-    const message = `${pendingText} will ${isFolder ? 'go out' : 'be ready to send'} when you reconnect.`;
-    return {
-      icon: 'cloud-offline-outline',
-      tone: 'warning',
-      title: 'You’re offline',
-      message,
-      action: 'retry',
-    };
+  if (!isOnline) {
+    return createOfflineNotice(
+      `${pendingText} will ${isFolder ? 'go out' : 'be ready to send'} when you reconnect.`,
+    );
   }
   if (!isFolder) {
     return {
@@ -72,6 +80,12 @@ export function getQueueNotice({ link, isOnline, syncStatus }) {
       title: 'Ready to send',
       message: `${pendingText} for your coach.`,
       action: 'send',
+    };
+  }
+  if (syncStatus === 'offline') {
+    return {
+      ...createOfflineNotice(`${pendingText} will be tried again.`),
+      title: 'Can’t reach your cloud',
     };
   }
   if (syncStatus === 'failed') {

@@ -14,77 +14,73 @@ export async function classifyQueuedIds({ database }, checkInIds) {
   };
 }
 
-/**
- * Uploads the packages of checkInIds, recreating the folder at most once. Resolves with 'ok',
- * 'offline', 'broken' (the folder cannot be repaired) or 'failed' (a package cannot be built).
- * Awaits onRecreating(), onRecreated(folderId) and onUploaded(checkInId).
- */
-export async function syncFolder(
-  services,
-  { checkInIds, settings, signal, onRecreating, onRecreated, onUploaded },
-) {
-  const { coachFolder, logger } = services;
-  let hasRecreated = false;
+function needsRecreation(status) {
+  return status === 'notFound' || status === 'accessRevoked';
+}
 
-  async function recoverFromStatus(status) {
-    if (status === 'ok' || status === 'offline') {
-      return status;
-    }
-    if (hasRecreated) {
-      return 'broken';
-    }
-    hasRecreated = true;
-    await onRecreating();
-    const result = await coachFolder.ensureFolder();
-    if (result.status === 'ok') {
-      await onRecreated(result.folderId);
-    }
-    return recoverFromStatus(result.status);
-  }
-
-  async function uploadFiles(uris) {
+/** Resolves with the status of the first upload that fails, or with 'ok'. */
+function uploadCheckIn(services, checkInId, { settings, signal, onUploaded }) {
+  return runInTemporaryDirectory(services, async (directoryUri) => {
+    const { uris } = await writeSessionPackage(services, {
+      checkInId,
+      settings,
+      directoryUri,
+      reportProgress: () => throwIfAborted(signal),
+    });
     for (const uri of uris) {
       throwIfAborted(signal);
-      const { status } = await coachFolder.upload({ uri });
+      const { status } = await services.coachFolder.upload({ uri });
       if (status !== 'ok') {
-        const recoveredStatus = await recoverFromStatus(status);
-        // The new folder lacks the files that were written before the failure.
-        return recoveredStatus === 'ok' ? uploadFiles(uris) : recoveredStatus;
+        return status;
       }
     }
+    await onUploaded(checkInId);
     return 'ok';
-  }
+  });
+}
 
-  function uploadCheckIn(checkInId) {
-    return runInTemporaryDirectory(services, async (directoryUri) => {
-      const { uris } = await writeSessionPackage(services, {
-        checkInId,
-        settings,
-        directoryUri,
-        reportProgress: () => throwIfAborted(signal),
-      });
-      const status = await uploadFiles(uris);
-      if (status === 'ok') {
-        await onUploaded(checkInId);
-      }
-      return status;
-    });
-  }
-
-  let folderStatus = await recoverFromStatus((await coachFolder.getStatus()).status);
+async function uploadCheckIns(services, options) {
   let hasFailed = false;
-  for (const checkInId of checkInIds) {
-    if (folderStatus !== 'ok') {
-      break;
-    }
+  for (const checkInId of options.checkInIds) {
     try {
-      folderStatus = await uploadCheckIn(checkInId);
+      const status = await uploadCheckIn(services, checkInId, options);
+      if (status !== 'ok') {
+        return status;
+      }
     } catch (error) {
       // One check-in that cannot be packaged must not hold up the others.
-      throwIfAborted(signal);
-      logger.logError(error);
+      throwIfAborted(options.signal);
+      services.logger.logError(error);
       hasFailed = true;
     }
   }
-  return folderStatus === 'ok' && hasFailed ? 'failed' : folderStatus;
+  return hasFailed ? 'failed' : 'ok';
+}
+
+async function recreateAndUpload(services, options, failureStatus) {
+  await options.onRecreating();
+  const { status, folderId } = await services.coachFolder.ensureFolder();
+  if (status !== 'ok') {
+    return status;
+  }
+  await options.onRecreated({ folderId, wasMissing: failureStatus === 'notFound' });
+  // The new folder also lacks the check-ins that this run uploaded before the failure.
+  return uploadCheckIns(services, options);
+}
+
+/**
+ * Uploads the packages of options.checkInIds, recreating the folder at most once. Resolves with 'ok',
+ * 'offline', 'broken' (the folder cannot be repaired) or 'failed' (a package cannot be built).
+ * The other options are settings, signal, and the awaited callbacks onRecreating(),
+ * onRecreated({ folderId, wasMissing }) and onUploaded(checkInId).
+ */
+export async function syncFolder(services, options) {
+  let { status } = await services.coachFolder.getStatus();
+  if (status === 'ok') {
+    status = await uploadCheckIns(services, options);
+  }
+  if (needsRecreation(status)) {
+    status = await recreateAndUpload(services, options, status);
+  }
+  return needsRecreation(status) ? 'broken' : status;
 }

@@ -7,12 +7,14 @@ import { throwIfAborted, waitForAbort } from '../../utils/async';
 import { selectIsCapturing, sessionClosed, sessionOpened } from '../capture/captureSlice';
 import { checkInEndpoints } from '../checkInEndpoints';
 import { appForegrounded, appStarted } from '../lifecycleSlice';
+import { photoEndpoints } from '../photoEndpoints';
 import { selectSettings } from '../settingsSlice';
 import { showEndpoints } from '../showEndpoints';
 import {
   checkInsDequeued,
   checkInUploaded,
   commitLinkAction,
+  folderRecreated,
   linkChanged,
   networkObserved,
   selectCoachLink,
@@ -47,8 +49,7 @@ async function processQueue({ dispatch, getState, signal, extra: services }) {
     settings: selectSettings(getState()),
     signal,
     onRecreating: () => commitAction(linkChanged({ folderState: 'recreating' })),
-    onRecreated: (folderId) =>
-      commitAction(linkChanged({ folderId, folderState: 'ok', uploadedCheckInIds: [] })),
+    onRecreated: (folder) => commitAction(folderRecreated({ ...folder, checkInIds: savedIds })),
     onUploaded: (checkInId) =>
       commitAction(
         checkInUploaded({ checkInId, uploadedAt: formatInstant(services.clock.getNow()) }),
@@ -72,6 +73,7 @@ function createQueueListener() {
       sessionOpened,
       sessionClosed,
       checkInEndpoints.endpoints.removeCheckIn.matchFulfilled,
+      photoEndpoints.endpoints.removePhoto.matchFulfilled,
       showEndpoints.endpoints.removeShow.matchFulfilled,
     ),
     async effect(_action, listenerApi) {

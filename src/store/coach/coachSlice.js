@@ -29,6 +29,16 @@ export const coachSlice = createSlice({
       link.uploadedCheckInIds = addId(link.uploadedCheckInIds, checkInId);
       link.lastSyncAt = uploadedAt;
     },
+    folderRecreated({ link }, { payload: { folderId, wasMissing, checkInIds } }) {
+      // ensureFolder keeps a folder that accepts writes again, with everything in it.
+      if (wasMissing || folderId !== link.folderId) {
+        link.uploadedCheckInIds = [];
+        link.lastSyncAt = null;
+      }
+      link.folderId = folderId;
+      link.folderState = 'ok';
+      link.pendingCheckInIds = [...new Set([...checkInIds, ...link.pendingCheckInIds])];
+    },
     checkInEmailed({ link }, { payload: checkInId }) {
       dequeueIds(link, [checkInId]);
       link.emailedCheckInIds = addId(link.emailedCheckInIds, checkInId);
@@ -51,6 +61,7 @@ export const {
   checkInsDequeued,
   checkInUploaded,
   checkInEmailed,
+  folderRecreated,
   networkObserved,
   syncStatusChanged,
 } = coachSlice.actions;
