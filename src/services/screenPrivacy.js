@@ -16,9 +16,12 @@ export function createScreenPrivacy() {
   }
   return {
     blocksScreenshots: true,
-    setCoverEnabled: (isEnabled) =>
-      isEnabled
-        ? ScreenCapture.preventScreenCaptureAsync()
-        : ScreenCapture.allowScreenCaptureAsync(),
+    async setCoverEnabled(isEnabled) {
+      // The library ignores a repeated prevent call, although a recreated activity has lost the flag.
+      await ScreenCapture.allowScreenCaptureAsync();
+      if (isEnabled) {
+        await ScreenCapture.preventScreenCaptureAsync();
+      }
+    },
   };
 }
