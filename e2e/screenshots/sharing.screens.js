@@ -10,6 +10,40 @@ const {
 } = require('../support/preview');
 const { captureScreen } = require('../support/screenshots');
 
+function setOnline(page, isOnline) {
+  return page.evaluate((value) => globalThis.previewServices.network.setOnline(value), isOnline);
+}
+
+/** Makes a method of a fake service never settle, which keeps its progress dialog open. */
+function stallMethod(page, serviceName, methodName) {
+  return page.evaluate(
+    (names) => {
+      globalThis.previewServices[names.serviceName][names.methodName] = () => new Promise(() => {});
+    },
+    { serviceName, methodName },
+  );
+}
+
+async function startBackup(page) {
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Back up, /);
+  await pressButton(page, 'Pick a place');
+}
+
+/** Makes a backup, deletes each file whose URI starts with one of uriPrefixes, and opens the app again. */
+async function reopenWithBackup(page, uriPrefixes) {
+  await startBackup(page);
+  await expectText(page, 'Backup saved and checked.');
+  await page.evaluate(async (prefixes) => {
+    const { files } = globalThis.previewServices;
+    [...files.bytesByUri.keys()]
+      .filter((uri) => prefixes.some((prefix) => uri.startsWith(prefix)))
+      .forEach((uri) => files.bytesByUri.delete(uri));
+    await files.replaceStoredFiles();
+  }, uriPrefixes);
+  await openPreview(page);
+}
+
 test.beforeEach(async ({ page }) => {
   await openPreview(page, { scenario: 'career' });
 });
@@ -28,17 +62,49 @@ test('coach sharing', async ({ page }) => {
   await pressButton(page, /^13 weeks out/);
   await pressButton(page, 'Send to coach');
   await expectText(page, 'In folder');
-  await page.evaluate(() => globalThis.previewServices.network.setOnline(false));
+  await setOnline(page, false);
   await pressButton(page, /^12 weeks out/);
   await pressButton(page, 'Send to coach');
   await page.getByRole('status').waitFor({ state: 'hidden' });
   await captureScreen(page, 'coach-offline');
   await setFakeState(page, 'coachFolder', { isParentReachable: false });
-  await page.evaluate(() => globalThis.previewServices.network.setOnline(true));
+  await setOnline(page, true);
   await captureScreen(page, 'coach-broken');
   await pressButton(page, 'Go back');
   await openTab(page, 'Home');
   await captureScreen(page, 'home-coach-broken');
+});
+
+test('coach e-mail', async ({ page }) => {
+  await setFakeState(page, 'sharing', { result: 'unknown' });
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Coach sharing/);
+  await setOnline(page, false);
+  await pressButton(page, /^12 weeks out/);
+  await pressButton(page, 'Send to coach');
+  await page.getByRole('status').waitFor({ state: 'hidden' });
+  await setOnline(page, true);
+  await captureScreen(page, 'coach-ready-to-send');
+  await pressButton(page, 'Send');
+  await expectText(page, 'Did you send it?');
+  await captureScreen(page, 'coach-email-question');
+  await pressButton(page, 'Not yet');
+  await stallMethod(page, 'images', 'encodeJpeg');
+  await pressButton(page, 'Send');
+  await captureScreen(page, 'coach-packing');
+});
+
+test('coach folder warnings', async ({ page }) => {
+  const pickerResult = { directoryName: 'Check-ins for Coach Morgan 2027', isLocalStorage: true };
+  await setFakeState(page, 'coachFolder', { pickerResult });
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Coach sharing/);
+  await selectOption(page, 'Cloud folder');
+  await pressButton(page, 'Connect a folder');
+  await page.evaluate(() => globalThis.previewServices.billing.setPremium(false));
+  await captureScreen(page, 'coach-local-and-paused');
+  await pressButton(page, 'Disconnect');
+  await captureScreen(page, 'coach-disconnect');
 });
 
 test('import', async ({ page }) => {
@@ -70,6 +136,25 @@ test('backup and restore', async ({ page }) => {
   await captureScreen(page, 'restore-refused');
 });
 
+test('backup failure and progress', async ({ page }) => {
+  await setFakeState(page, 'files', { freeBytes: 50e6 });
+  await startBackup(page);
+  await captureScreen(page, 'backup-low-storage');
+  await pressButton(page, 'OK');
+  await setFakeState(page, 'files', { freeBytes: 32e9 });
+  await stallMethod(page, 'backupPicker', 'copyFile');
+  await startBackup(page);
+  await expectText(page, '80%');
+  await captureScreen(page, 'backup-progress');
+});
+
+test('restore from first run', async ({ page }) => {
+  await reopenWithBackup(page, ['file:///documents/', 'file:///preferences/']);
+  await pressButton(page, 'Restore a backup');
+  await expectText(page, 'Restore this backup?');
+  await captureScreen(page, 'restore-first-run');
+});
+
 test('app lock', async ({ page }) => {
   await openTab(page, 'Settings');
   await getControl(page, 'switch', /^App lock/).click();
@@ -78,11 +163,20 @@ test('app lock', async ({ page }) => {
 });
 
 test('unreadable library', async ({ page }) => {
-  await page.evaluate(async () => {
-    const { files } = globalThis.previewServices;
-    await files.writeText(files.getDocumentUri('library/library.db'), 'not a database');
-    await files.replaceStoredFiles();
-  });
-  await openPreview(page);
+  await reopenWithBackup(page, ['file:///documents/library/library.db']);
   await captureScreen(page, 'startup-failure');
+  await page.evaluate(async () => {
+    const { files, samples } = globalThis.previewServices;
+    await files.writeBytes(
+      files.getDocumentUri('library/photos/later.jpg'),
+      await samples.readSample('male/front-4'),
+    );
+  });
+  await pressButton(page, 'Restore a backup');
+  await expectText(page, 'Replace your library?');
+  await captureScreen(page, 'restore-over-unreadable');
+  await pressButton(page, 'Replace');
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Recovered photos/);
+  await captureScreen(page, 'recovered-photos');
 });
