@@ -9,6 +9,9 @@ import { readLumaGrid } from '../graphics/luma';
 import { detectFrameLandmarks } from '../vision/detectPose';
 import { analyzeSample, SAMPLE_INTERVAL_MS } from './sampling';
 
+// The landmark model loads only for a frame with a person, so the athlete must have stepped in.
+const PRELOAD_DELAY_MS = 3000;
+
 function sampleLuma(services, signal) {
   return analyzeSample(services, signal, async (uri) => {
     const sampledAtMs = services.clock.getNow();
@@ -35,6 +38,7 @@ function detectPerson(services, signal) {
 /** Runs one detection, so that the pose models load before the athlete holds a pose. Never rejects. */
 export async function preloadPersonDetection(services, signal) {
   try {
+    await waitForDuration(PRELOAD_DELAY_MS, signal);
     await detectPerson(services, signal);
   } catch (error) {
     if (!signal.aborted) {

@@ -153,7 +153,9 @@ describe('stillness', () => {
     session = await startSession({ trigger: 'stillness' });
   });
 
-  test('loads the pose models while the athlete walks into position', () => {
+  test('loads the pose models while the athlete walks into position', async () => {
+    await advanceTime(7999);
+
     expect(detectFrameLandmarks).toHaveBeenCalledTimes(1);
   });
 
