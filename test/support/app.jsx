@@ -1,9 +1,15 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import App from '../../src/App';
 
 // Importing this file switches the test file to fake timers.
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
 afterEach(() => jest.clearAllTimers());
+
+// The sortable pose list observes its scroll view by native tag, which the test renderer lacks.
+beforeEach(() => {
+  ScrollView.prototype.getScrollableNode.mockReturnValue(1);
+});
 
 const SETTLE_ROUND_COUNT = 4;
 const TIME_STEP_MS = 500;

@@ -1,13 +1,7 @@
-import { ScrollView } from 'react-native';
 import { DONE_BANNER_MS } from '../../src/store/capture/shotEffects';
 import { advanceTime, emitEvent, pressButton, renderApp } from './app';
 
 export const COUNTDOWN_MS = 3000;
-
-// The sortable pose list observes its scroll view by native tag, which the test renderer lacks.
-beforeEach(() => {
-  ScrollView.prototype.getScrollableNode.mockReturnValue(1);
-});
 
 export async function renderSetup(services) {
   await renderApp(services);

@@ -1,9 +1,11 @@
+import { useRef } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
 import { useStyles, useTheme } from '../../context/ThemeContext';
 import { useBottomClearance, useBottomInset } from '../../hooks/useBottomClearance';
+import { useKeyboardScroll } from '../../hooks/useKeyboardScroll';
 import RadialGlow from './RadialGlow';
 
 /**
@@ -15,13 +17,16 @@ export default function Screen({
   footer,
   hasGlow = false,
   isScrollable = true,
-  scrollRef,
+  scrollRef: externalScrollRef,
   children,
 }) {
   const styles = useStyles(createStyles);
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
   const bottomInset = useBottomInset();
   const bottomClearance = useBottomClearance();
+  const ownScrollRef = useRef(null);
+  const scrollRef = externalScrollRef ?? ownScrollRef;
+  const keyboardScrollProps = useKeyboardScroll(scrollRef);
 
   return (
     <View style={styles.screen}>
@@ -31,6 +36,7 @@ export default function Screen({
         {isScrollable ? (
           <Animated.ScrollView
             ref={scrollRef}
+            {...keyboardScrollProps}
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomClearance }]}
