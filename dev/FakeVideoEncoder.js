@@ -1,14 +1,4 @@
-function throwIfAborted(signal) {
-  if (signal?.aborted) {
-    const error = new Error('encodeVideo was aborted');
-    error.name = 'AbortError';
-    throw error;
-  }
-}
-
-function waitForAbort(signal) {
-  return new Promise((resolve) => signal?.addEventListener('abort', resolve));
-}
+import { throwIfAborted, waitForAbort } from '../src/utils/async';
 
 /** Records each call and writes a small text file in place of the video. */
 export class FakeVideoEncoder {

@@ -1,14 +1,6 @@
 import { requireNativeModule } from 'expo';
 import { File } from 'expo-file-system';
-
-// React Native's AbortSignal has no throwIfAborted method.
-function throwIfAborted(signal) {
-  if (signal?.aborted) {
-    const error = new Error('encodeVideo was aborted');
-    error.name = 'AbortError';
-    throw error;
-  }
-}
+import { throwIfAborted } from '../utils/async';
 
 function deleteExistingFile(file) {
   if (file.exists) {

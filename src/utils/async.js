@@ -25,8 +25,10 @@ export function createDeferred() {
 
 // React Native's AbortSignal has no throwIfAborted method.
 export function throwIfAborted(signal) {
-  if (signal.aborted) {
-    throw new Error('The operation was aborted');
+  if (signal?.aborted) {
+    const error = new Error('The operation was aborted');
+    error.name = 'AbortError';
+    throw error;
   }
 }
 
