@@ -5,6 +5,7 @@ import {
   REPLACED_LIBRARY_DIRECTORY,
 } from '../../constants/storagePaths';
 import { isDerivedPath } from '../../domain/paths';
+import { removeDirectoryAtomically } from '../library/temporaryFiles';
 
 // The athlete cannot save photos out of a library whose database does not open. A restore over such
 // a library therefore keeps each original that the backup lacks, until the athlete deletes it.
@@ -40,7 +41,7 @@ export async function deleteReplacedLibrary(services) {
     await recoverPhotos(services, replacedUri);
     await files.deleteFile(markerUri);
   }
-  await files.deleteDirectory(replacedUri);
+  await removeDirectoryAtomically(services, replacedUri);
 }
 
 export async function listRecoveredPhotoUris({ files }) {

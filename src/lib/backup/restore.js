@@ -11,7 +11,7 @@ import { throwIfAborted } from '../../utils/async';
 import { CodedError } from '../../utils/CodedError';
 import { clearCoachQueue, readCoachLink } from '../coach/coachLink';
 import { isStorageFailure } from '../library/storage';
-import { createTemporaryDirectoryUri, discardDirectory } from '../library/temporaryFiles';
+import { discardDirectory, removeDirectoryAtomically } from '../library/temporaryFiles';
 import { readSettings, writeSettings } from '../settings/settings';
 import { extractBackup, readManifest } from './extractBackup';
 import { deleteReplacedLibrary, requestPhotoRecovery } from './replacedLibrary';
@@ -74,10 +74,8 @@ export async function commitRestore(services, { shouldRecoverPhotos }) {
   if (shouldRecoverPhotos) {
     await requestPhotoRecovery(services, stagingUri);
   }
-  if (await files.hasDirectory(readyUri)) {
-    // An earlier restore failed to switch. An interrupted deletion would leave part of it committed.
-    await files.moveDirectory(readyUri, createTemporaryDirectoryUri(services));
-  }
+  // An earlier restore can have failed to switch.
+  await removeDirectoryAtomically(services, readyUri);
   await files.moveDirectory(stagingUri, readyUri);
 }
 

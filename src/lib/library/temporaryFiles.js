@@ -26,6 +26,14 @@ export async function runInTemporaryDirectory(services, operation) {
   }
 }
 
+/** Removes a directory by one rename, so a deletion that fails midway leaves no part of it in place. */
+export async function removeDirectoryAtomically(services, directoryUri) {
+  const { files } = services;
+  if (await files.hasDirectory(directoryUri)) {
+    await runInTemporaryDirectory(services, (uri) => files.moveDirectory(directoryUri, uri));
+  }
+}
+
 /** Like runInTemporaryDirectory, for an operation that hands its files to the share sheet. */
 export async function runInSharedDirectory(services, operation) {
   const directoryUri = createTemporaryDirectoryUri(services);

@@ -11,9 +11,21 @@ export function createTask(signal = new AbortController().signal) {
   return { signal, onProgress() {}, reportProgress() {} };
 }
 
+/** Returns test services whose sample images are a few bytes each, and all different. */
+export async function createBackupServices() {
+  const services = await createTestServices();
+  const createBytes = async () => strToU8(services.ids.createId());
+  const samples = {
+    size: services.samples.size,
+    readSample: createBytes,
+    readThumbnail: createBytes,
+  };
+  return { ...services, samples };
+}
+
 /** Returns { services, show, checkIn } with two photos and one weight. */
 export async function buildLibrary(showOverrides) {
-  const services = await createTestServices();
+  const services = await createBackupServices();
   const show = await buildShow(services, showOverrides);
   const checkIn = await buildCheckIn(services, { show });
   await buildMeasurements(services, { '2027-01-01': 60.4 });

@@ -15,6 +15,7 @@ import { buildCheckIn, buildSession, grantPremium } from '../../support/builders
 import { createTestServices, listImageUris, reopenDatabase, TODAY } from '../../support/services';
 import {
   buildLibrary,
+  createBackupServices,
   editDatabase,
   editManifest,
   hashDocuments,
@@ -30,7 +31,7 @@ describe('a round trip of the career sample', () => {
   let target;
 
   beforeAll(async () => {
-    source = await createTestServices();
+    source = await createBackupServices();
     await insertCareer(source, TODAY);
     await grantPremium(source);
     await writeSettings(source, { units: 'imperial', athleteName: 'Alex' });
@@ -175,6 +176,17 @@ describe('a restore over a library with a later check-in', () => {
     jest.spyOn(services.keyValueStore, 'mergeValue').mockRejectedValue(new Error('ENOSPC'));
 
     const { database } = await restoreBackup(services, zipBytes);
+
+    expect(await listCheckInPhotos(database, [laterCheckIn.id])).toEqual([]);
+  });
+
+  test('opens although the library that an earlier restore replaced cannot be deleted', async () => {
+    await services.files.writeText('file:///documents/library-replaced/library.db', 'earlier');
+    await stageBackup(services, zipBytes);
+    await commitRestore(services, { shouldRecoverPhotos: false });
+    jest.spyOn(services.files, 'deleteDirectory').mockRejectedValue(new Error('EPERM'));
+
+    const { database } = await reopenDatabase(services);
 
     expect(await listCheckInPhotos(database, [laterCheckIn.id])).toEqual([]);
   });

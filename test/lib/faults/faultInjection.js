@@ -1,6 +1,7 @@
 import { createFakeServices } from '../../../dev/createFakeServices';
 import { FakeFiles } from '../../../dev/FakeFiles';
 import { FakeImages } from '../../support/FakeImages';
+import { NodeSamples } from '../../support/NodeSamples';
 
 const NOW_MS = Date.parse('2027-01-08T12:00:00Z');
 
@@ -30,8 +31,10 @@ const METHOD_NAMES = {
 };
 const CONNECTION_METHOD_NAMES = ['execAsync', 'runAsync', 'getAllAsync'];
 
+const samples = new NodeSamples();
+
 /** Returns services over a copy of the stored files, with ids and a clock that repeat across copies. */
-export function copyInstallation({ files: sourceFiles, samples }) {
+export function copyInstallation({ files: sourceFiles }) {
   const files = new FakeFiles();
   files.bytesByUri = new Map(sourceFiles.bytesByUri);
   let idCount = 0;
