@@ -55,6 +55,9 @@ test('coach sharing', async ({ page }) => {
   await pressButton(page, /^Your name/);
   await page.getByRole('textbox', { name: 'Your name' }).fill('Alex Rivera');
   await captureScreen(page, 'coach-details');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'coach-details-discard');
+  await pressButton(page, /^Keep/);
   await pressButton(page, 'Save');
   await selectOption(page, 'Cloud folder');
   await captureScreen(page, 'coach-disconnected');

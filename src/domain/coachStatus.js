@@ -49,7 +49,7 @@ export function getQueueNotice({ link, isOnline, syncStatus }) {
       icon: 'unlink-outline',
       tone: 'danger',
       title: 'Coach folder is out of reach',
-      message: 'Check that your cloud has space, or pick it again. Nothing is lost.',
+      message: 'Check your cloud space, or pick it again.',
       action: 'reconnect',
     };
   }

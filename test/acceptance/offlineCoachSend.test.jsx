@@ -2,9 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { readCoachLink } from '../../src/lib/coach/coachLink';
 import { buildFolderLink, listPackageNames } from '../store/coach/coachBuilders';
-import { advanceTime, emitEvent, pressButton, renderApp } from '../support/app';
+import { advanceTime, emitEvent, openTab, pressButton, renderApp } from '../support/app';
 import { buildSession, buildShow, grantPremium } from '../support/builders';
 import { createTestServices } from '../support/services';
+
+jest.mock('../../src/lib/export/contactSheet', () => require('../lib/export/mockContactSheet'));
 
 const FILE_NAMES = listPackageNames('2027-01-08_0900');
 
@@ -26,8 +28,6 @@ beforeEach(async () => {
   services = await createTestServices();
   checkInId = await buildSession(services, { show: await buildShow(services), poseCount: 2 });
   await grantPremium(services);
-  // WebAssembly compiles in real time, which fake timers do not advance.
-  await services.graphics.loadSkia();
 });
 
 test('a check-in for the folder is pending in airplane mode and uploads on reconnect', async () => {
@@ -59,4 +59,16 @@ test('a pending e-mail is offered on reconnect and goes out with one tap', async
     pendingCheckInIds: [],
     emailedCheckInIds: [checkInId],
   });
+});
+
+test('Send now hands a pending e-mail to the mail app although the phone reports no internet', async () => {
+  await sendInAirplaneMode();
+  await openTab('Settings');
+  await pressButton(/^Coach sharing/);
+
+  await pressButton(/, Pending$/);
+  await pressButton('Send now');
+  await advanceTime(500);
+
+  expect(services.sharing.shares).toHaveLength(1);
 });

@@ -8,6 +8,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { commitLinkAction, linkChanged } from '../../store/coach/coachSlice';
 import { updateSettings } from '../../store/settingsSlice';
 import Button from '../ui/Button';
+import DiscardDialog from '../ui/DiscardDialog';
 import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
 import Sheet from '../ui/Sheet';
@@ -25,21 +26,20 @@ export default function CoachDetails({ link: { method, email } }) {
         )}
       </RowGroup>
       {isEditing && (
-        <Sheet title="Your details" onClose={() => setIsEditing(false)}>
-          <DetailsForm
-            defaultValues={{ athleteName, email }}
-            hasEmail={method === 'email'}
-            onSaved={() => setIsEditing(false)}
-          />
-        </Sheet>
+        <DetailsSheet
+          defaultValues={{ athleteName, email }}
+          hasEmail={method === 'email'}
+          onClose={() => setIsEditing(false)}
+        />
       )}
     </>
   );
 }
 
-function DetailsForm({ defaultValues, hasEmail, onSaved }) {
+function DetailsSheet({ defaultValues, hasEmail, onClose }) {
   const dispatch = useDispatch();
-  const { control, handleSubmit } = useForm({
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { control, formState, handleSubmit } = useForm({
     resolver: yupResolver(COACH_DETAILS_SCHEMA),
     defaultValues,
   });
@@ -47,34 +47,43 @@ function DetailsForm({ defaultValues, hasEmail, onSaved }) {
     handleSubmit(async ({ athleteName, email }) => {
       await dispatch(updateSettings({ athleteName }));
       await dispatch(commitLinkAction(linkChanged({ email })));
-      onSaved();
+      onClose();
     }),
     'Couldn’t save your details. Try again.',
   );
 
+  const handleClose = formState.isDirty ? () => setIsConfirming(true) : onClose;
+
   return (
     <>
-      <TextField
-        control={control}
-        name="athleteName"
-        label="Your name"
-        placeholder="Shown on each check-in"
-        autoCapitalize="words"
-        maxLength={ATHLETE_NAME_MAX_LENGTH}
-      />
-      {hasEmail && (
+      <Sheet title="Your details" onClose={handleClose}>
         <TextField
           control={control}
-          name="email"
-          label="Coach’s e-mail"
-          placeholder="coach@example.com"
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          maxLength={254}
+          name="athleteName"
+          label="Your name"
+          placeholder="Shown on each check-in"
+          autoCapitalize="words"
+          maxLength={ATHLETE_NAME_MAX_LENGTH}
         />
-      )}
-      <Button title="Save" isBusy={isSaving} onPress={handleSave} />
+        {hasEmail && (
+          <TextField
+            control={control}
+            name="email"
+            label="Coach’s e-mail"
+            placeholder="coach@example.com"
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            maxLength={254}
+          />
+        )}
+        <Button title="Save" isBusy={isSaving} onPress={handleSave} />
+      </Sheet>
+      <DiscardDialog
+        isVisible={isConfirming}
+        onConfirm={onClose}
+        onCancel={() => setIsConfirming(false)}
+      />
     </>
   );
 }

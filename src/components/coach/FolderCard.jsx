@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { formatShortDate, getLocalDate, getLocalTime } from '../../domain/dates';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import AppText from '../ui/AppText';
@@ -31,15 +32,17 @@ export default function FolderCard({
       <Card>
         <Stack isRow gap="md">
           <IconCircle name={isConnected ? 'folder' : 'folder-open-outline'} />
-          <Stack isFilling>
-            <AppText variant="rowTitle">
-              {isConnected ? directoryName : 'No folder connected'}
-            </AppText>
-            <AppText variant="caption" tone="secondary">
-              {syncText}
-            </AppText>
+          <Stack isRow isFilling isWrapping gap="xs">
+            <View style={styles.texts}>
+              <AppText variant="rowTitle">
+                {isConnected ? directoryName : 'No folder connected'}
+              </AppText>
+              <AppText variant="caption" tone="secondary">
+                {syncText}
+              </AppText>
+            </View>
+            {isConnected && <Badge {...STATE_BADGES[folderState]} />}
           </Stack>
-          {isConnected && <Badge {...STATE_BADGES[folderState]} />}
         </Stack>
         <AppText tone="secondary">{isConnected ? CONNECTED_TEXT : DISCONNECTED_TEXT}</AppText>
       </Card>
@@ -53,3 +56,8 @@ export default function FolderCard({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The badge moves below a name that needs the width.
+  texts: { flexGrow: 1, maxWidth: '100%' },
+});
