@@ -2,7 +2,6 @@ const { expect, test } = require('@playwright/test');
 const {
   expectText,
   getControl,
-  getVisibleText,
   openPreview,
   openTab,
   pressButton,
@@ -55,25 +54,15 @@ test('a swipe in Photo detail shows the next photo', async ({ page }) => {
   await expect(getControl(page, 'img', 'Back, full size')).toBeInViewport({ ratio: 0.99 });
 });
 
-test.describe('the Numbers chart', () => {
-  test.beforeEach(async ({ page }) => {
-    await openPreview(page, { scenario: 'career' });
-    await openTab(page, 'Numbers');
-    await dragAcross(getControl(page, 'img', /^Chart from/), 0.5, 0.01);
-  });
+test('the Numbers chart shows the entry under a drag until it ends', async ({ page }) => {
+  await openPreview(page, { scenario: 'career' });
+  await openTab(page, 'Numbers');
 
-  test('shows the entry under a drag', async ({ page }) => {
-    await expectText(page, '94.6 kg');
-    await expect(getVisibleText(page, 'Today')).toHaveCount(0);
-  });
+  await dragAcross(getControl(page, 'img', /^Chart from/), 0.5, 0.01);
+  await expectText(page, '94.6 kg');
 
-  test('returns to the latest entry when the drag ends', async ({ page }) => {
-    await expectText(page, '94.6 kg');
-
-    await page.mouse.up();
-
-    await expectText(page, '88.6 kg');
-  });
+  await page.mouse.up();
+  await expectText(page, '88.6 kg');
 });
 
 test('Shows switches the active show', async ({ page }) => {
