@@ -2,6 +2,7 @@ import { getCheckIn } from '../../db/checkInRepository';
 import { formatFullDate } from '../../domain/dates';
 import { formatReportTitle, formatSummary, getPhotoFileName } from '../../domain/sessionSummary';
 import { joinDetails } from '../../domain/text';
+import { splitIntoChunks } from '../../utils/arrays';
 import { runInSharedDirectory } from '../library/temporaryFiles';
 import { writeContactSheet } from './contactSheet';
 import { loadSessionReport } from './sessionReport';
@@ -10,6 +11,8 @@ import { loadSessionReport } from './sessionReport';
 const IMAGES_MAX_BYTES = 14.5e6;
 const PHOTO_LONG_EDGES = [2400, 1800, 1350, 1000, 750];
 const PHOTO_QUALITY = 0.85;
+// Each encoding holds a full-size bitmap, which is 48 MB at 12 MP.
+const PARALLEL_PHOTO_COUNT = 2;
 const SHEET_PROGRESS_SHARE = 0.3;
 
 /** Writes the photo, without metadata, at the largest size that fits maxBytes. */
@@ -22,6 +25,18 @@ async function writePhoto({ files, images }, { sourceUri, targetUri, maxBytes })
     }
   }
   throw new Error(`Cannot reduce ${sourceUri} to maxBytes ${maxBytes}`);
+}
+
+/** Takes a list of writePhoto options. Awaits reportProgress(fraction) before each batch. */
+async function writePhotos(services, photoOptions, reportProgress) {
+  const batches = splitIntoChunks(photoOptions, PARALLEL_PHOTO_COUNT);
+  for (const [index, batch] of batches.entries()) {
+    await reportProgress(index / batches.length);
+    const writes = batch.map((options) => writePhoto(services, options));
+    // A write that outlived a rejection would recreate the directory after its cleanup.
+    await Promise.allSettled(writes);
+    await Promise.all(writes);
+  }
 }
 
 /**
@@ -50,19 +65,15 @@ export async function writeSessionPackage(
   });
 
   const maxBytes = (IMAGES_MAX_BYTES - (await files.getFileSize(contactSheetUri))) / photos.length;
-  const photoUris = [];
-  for (const photo of photos) {
-    await reportProgress(
-      SHEET_PROGRESS_SHARE + (1 - SHEET_PROGRESS_SHARE) * (photoUris.length / photos.length),
-    );
-    const targetUri = `${directoryUri}/${getPhotoFileName(report, photo)}`;
-    await writePhoto(services, {
-      sourceUri: files.getDocumentUri(photo.fileUri),
-      targetUri,
-      maxBytes,
-    });
-    photoUris.push(targetUri);
-  }
+  const photoOptions = photos.map((photo) => ({
+    sourceUri: files.getDocumentUri(photo.fileUri),
+    targetUri: `${directoryUri}/${getPhotoFileName(report, photo)}`,
+    maxBytes,
+  }));
+  await writePhotos(services, photoOptions, (fraction) =>
+    reportProgress(SHEET_PROGRESS_SHARE + fraction * (1 - SHEET_PROGRESS_SHARE)),
+  );
+  const photoUris = photoOptions.map((options) => options.targetUri);
 
   const message = formatSummary(report);
   const summaryUri = `${directoryUri}/${report.filePrefix}_summary.txt`;

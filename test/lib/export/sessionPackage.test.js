@@ -101,11 +101,13 @@ test('each photo is the output of encodeJpeg, which holds no metadata', async ()
 
 test('large photos are reduced until the package is under 15 MB', async () => {
   checkIn = await buildCheckIn(services, { show, poseIds: Array(12).fill('front') });
-  jest.spyOn(services.images, 'encodeJpeg').mockImplementation(async (_uri, { maxLongEdge }) => {
-    const uri = services.files.getCacheUri('encoded.jpg');
-    await services.files.writeBytes(uri, new Uint8Array(maxLongEdge ** 2 / 2));
-    return { uri };
-  });
+  jest
+    .spyOn(services.images, 'encodeJpeg')
+    .mockImplementation(async (sourceUri, { maxLongEdge }) => {
+      const uri = services.files.getCacheUri(getFileName(sourceUri));
+      await services.files.writeBytes(uri, new Uint8Array(maxLongEdge ** 2 / 2));
+      return { uri };
+    });
 
   const { files } = await sharePackage();
 
