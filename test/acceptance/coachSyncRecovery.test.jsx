@@ -5,6 +5,8 @@ import { openTab, pressButton, renderApp } from '../support/app';
 import { buildSession, buildShow, grantPremium } from '../support/builders';
 import { createTestServices } from '../support/services';
 
+jest.mock('../../src/lib/export/contactSheet', () => require('../lib/export/mockContactSheet'));
+
 const FILE_NAMES = listPackageNames('2027-01-08_0900');
 
 let services;
@@ -14,8 +16,6 @@ beforeEach(async () => {
   await buildSession(services, { show: await buildShow(services), poseCount: 2 });
   await grantPremium(services);
   await buildFolderLink(services);
-  // WebAssembly compiles in real time, which fake timers do not advance.
-  await services.graphics.loadSkia();
   await renderApp(services);
   await pressButton(/^Review/);
 });
