@@ -21,12 +21,11 @@ export function createBilling() {
   const store = STORES[Platform.OS];
 
   async function queryPurchases() {
-    const purchases = await storeBilling.getPurchases();
-    // Offline, both stores answer from a cache that can lack the latest renewal.
-    if (!hasPremiumPurchase(purchases) && !(await getNetworkStateAsync()).isInternetReachable) {
-      throw new Error('Cannot confirm that no subscription exists: isInternetReachable is false');
+    // Offline, both stores answer from a cache that can lack the latest renewal or refund.
+    if (!(await getNetworkStateAsync()).isInternetReachable) {
+      throw new Error('Cannot reach the store: isInternetReachable is false');
     }
-    return purchases;
+    return storeBilling.getPurchases();
   }
 
   async function acknowledgePurchases(purchases) {

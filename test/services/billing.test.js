@@ -52,11 +52,11 @@ describe('getStatus', () => {
     await expect(billing.getStatus()).rejects.toThrow('isInternetReachable is false');
   });
 
-  test('accepts a cached subscription while offline', async () => {
+  test('rejects a cached subscription while offline, so it cannot restart the 7 days', async () => {
     getNetworkStateAsync.mockResolvedValue({ isInternetReachable: false });
     store.getPurchases.mockResolvedValue([PURCHASE]);
 
-    expect(await billing.getStatus()).toMatchObject({ premium: true });
+    await expect(billing.getStatus()).rejects.toThrow('isInternetReachable is false');
   });
 
   test('acknowledges a purchase that completed while the app was closed', async () => {
