@@ -3,7 +3,7 @@ import { openDatabase } from '../../db/openDatabase';
 import { listShows } from '../../db/showRepository';
 import { finishRestore, switchToRestoredLibrary } from '../backup/restore';
 import { readCoachLink } from '../coach/coachLink';
-import { DEFAULT_SETTINGS, readSettings, writeSettings } from '../settings/settings';
+import { readSettings, writeSettings } from '../settings/settings';
 
 /** SQLite would create an empty database in place of a lost one, which would look like a first run. */
 async function assertDatabaseExists({ files }, databaseUri) {
@@ -14,21 +14,8 @@ async function assertDatabaseExists({ files }, databaseUri) {
   }
 }
 
-/** Invalid JSON never becomes readable, and must not keep the library closed or leave it unlocked. */
-async function readSettingsOrFallback(services) {
-  try {
-    return await readSettings(services);
-  } catch (error) {
-    if (error.name !== 'SyntaxError') {
-      throw error;
-    }
-    services.logger.logError(error);
-    return { ...DEFAULT_SETTINGS, hasCompletedFirstRun: true, isAppLockEnabled: true };
-  }
-}
-
 async function loadSettings(services) {
-  const settings = await readSettingsOrFallback(services);
+  const settings = await readSettings(services);
   const shows = await listShows(services.database);
   if (settings.hasCompletedFirstRun || shows.length === 0) {
     return settings;
