@@ -27,7 +27,7 @@ export default function DivisionTile({ division, isSelected, onPress }) {
           </View>
         )}
         <Image source={getDivisionImage(division.id)} style={styles.image} />
-        <AppText variant="rowTitle" maxFontSizeMultiplier={1.15}>
+        <AppText variant="rowTitle" maxFontSizeMultiplier={1.05}>
           {division.name}
         </AppText>
         <AppText variant="caption" tone="secondary">

@@ -25,5 +25,5 @@ export default function FreeCheckInsBadge() {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', marginVertical: -10 },
 });

@@ -7,7 +7,7 @@ export default function Badge({ title, tone = 'accent', style }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: colors.tints[tone] }, style]}>
-      <AppText variant="badge" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <AppText variant="badge" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {title}
       </AppText>
     </View>

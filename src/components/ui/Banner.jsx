@@ -11,7 +11,7 @@ export default function Banner({ icon, tone = 'warning', title, message, action 
   return (
     <Card tone={tone} aria-live="polite" style={styles.banner}>
       <Icon name={icon} size={24} tone={tone} />
-      <Stack isFilling>
+      <Stack isFilling style={styles.texts}>
         <AppText variant="rowTitle">{title}</AppText>
         <AppText variant="caption" tone="secondary">
           {message}
@@ -23,5 +23,14 @@ export default function Banner({ icon, tone = 'warning', title, message, action 
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.md },
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    paddingVertical: SPACING.md,
+  },
+  // A wide action moves to a line of its own.
+  texts: { minWidth: '58%' },
 });

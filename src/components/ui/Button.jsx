@@ -39,7 +39,13 @@ export default function Button({
       {isBusy && <ActivityIndicator color={colors[tone]} />}
       {!isBusy && icon && <Icon name={icon} tone={tone} />}
       {title && (
-        <AppText variant="button" tone={tone} isCentered style={styles.title}>
+        <AppText
+          variant="button"
+          maxFontSizeMultiplier={1.15}
+          tone={tone}
+          isCentered
+          style={styles.title}
+        >
           {title}
         </AppText>
       )}

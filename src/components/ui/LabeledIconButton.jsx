@@ -36,7 +36,7 @@ export default function LabeledIconButton({
         )}
         {isLocked && <PremiumMark isOverlaid />}
       </View>
-      <AppText variant="caption" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      <AppText variant="caption" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {title}
       </AppText>
     </Touchable>

@@ -4,8 +4,10 @@ import CheckInSection from '../../components/home/CheckInSection';
 import CountdownCard from '../../components/home/CountdownCard';
 import FreeCheckInsBadge from '../../components/premium/FreeCheckInsBadge';
 import NoShowState from '../../components/shows/NoShowState';
+import AppText from '../../components/ui/AppText';
 import QueryFallback, { hasLoaded } from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
+import Stack from '../../components/ui/Stack';
 import TabHeader from '../../components/ui/TabHeader';
 import { formatLongDate } from '../../domain/dates';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
@@ -24,11 +26,16 @@ export default function HomeScreen({ navigation }) {
       </Screen>
     );
   }
+
+  const subtitle = (
+    <Stack isRow isSpread isWrapping>
+      <AppText tone="secondary">{formatLongDate(currentDate)}</AppText>
+      <FreeCheckInsBadge />
+    </Stack>
+  );
   return (
     <Screen hasGlow>
-      <TabHeader title={show?.name ?? 'Quarter Turn'} subtitle={formatLongDate(currentDate)}>
-        <FreeCheckInsBadge />
-      </TabHeader>
+      <TabHeader title={show?.name ?? 'Quarter Turn'} subtitle={subtitle} />
       {show ? (
         <>
           <CountdownCard show={show} />
