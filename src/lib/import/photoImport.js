@@ -4,11 +4,14 @@ import { insertPhoto, listCheckInPhotos } from '../../db/photoRepository';
 import { createLocalInstant, formatInstant, getLocalDate } from '../../domain/dates';
 import { parseCaptureTime } from '../../domain/importDrafts';
 import { getThumbnailPath } from '../../domain/paths';
+import { splitIntoChunks } from '../../utils/arrays';
 import { THUMBNAIL_OPTIONS } from '../library/derivedFiles';
 import { assertFreeSpace, commitFiles, getPhotoPath } from '../library/storage';
 import { discardDirectory } from '../library/temporaryFiles';
 
 const PHOTO_OPTIONS = { maxLongEdge: IMPORT_LONG_EDGE, quality: 0.92 };
+// Limited by memory: a decoded 12 MP photo takes 48 MB.
+const CONCURRENT_PHOTO_COUNT = 2;
 
 async function createDraft({ clock, files, ids, images }, pickedPhoto, directoryUri) {
   const id = ids.createId();
@@ -39,14 +42,19 @@ export async function createDrafts(services, { pickedPhotos, directoryUri, repor
   const drafts = [];
   const unreadableNames = [];
   try {
-    for (const [index, pickedPhoto] of pickedPhotos.entries()) {
-      await reportProgress(index / pickedPhotos.length);
+    for (const chunk of splitIntoChunks(pickedPhotos, CONCURRENT_PHOTO_COUNT)) {
+      await reportProgress((drafts.length + unreadableNames.length) / pickedPhotos.length);
       await assertFreeSpace(services);
-      try {
-        drafts.push(await createDraft(services, pickedPhoto, directoryUri));
-      } catch (error) {
-        logger.logError(error);
-        unreadableNames.push(pickedPhoto.name);
+      const results = await Promise.allSettled(
+        chunk.map((pickedPhoto) => createDraft(services, pickedPhoto, directoryUri)),
+      );
+      for (const [index, result] of results.entries()) {
+        if (result.status === 'fulfilled') {
+          drafts.push(result.value);
+        } else {
+          logger.logError(result.reason);
+          unreadableNames.push(chunk[index].name);
+        }
       }
     }
     return { drafts, unreadableNames };

@@ -59,7 +59,7 @@ describe('createDrafts', () => {
       .mockResolvedValueOnce()
       .mockRejectedValue(new Error('Aborted'));
 
-    await expect(pickDrafts([null, null], reportProgress)).rejects.toThrow('Aborted');
+    await expect(pickDrafts([null, null, null], reportProgress)).rejects.toThrow('Aborted');
 
     expect(services.files.listUris(CACHE_URI)).toEqual([]);
   });
