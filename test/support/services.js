@@ -27,6 +27,8 @@ export function createTestServices() {
     images: new FakeImages({ files }),
     poseModels: createNodePoseModels(),
     videoEncoder: new FakeVideoEncoder({ files }),
+    videoPlayer: { Player: () => null },
+    viewCapture: { captureJpeg: () => samples.readSample('male/front-1') },
   };
   services.clock.offsetMs = createLocalInstant(TODAY, '09:00').getTime() - Date.now();
   return reopenDatabase(services);
