@@ -28,8 +28,8 @@ export async function addSampleImage({ files }, sampleName) {
 
 /** Writes a PNG of one color, with each { x, y, width, height, color } of rects drawn over it. */
 export function writeTestImage(services, uri, { width, height, color, rects = [] }) {
-  function drawRects({ canvas, skia, track }) {
-    const paint = track(skia.Paint());
+  function drawRects({ canvas, skia, trackResource }) {
+    const paint = trackResource(skia.Paint());
     canvas.clear(skia.Color(color));
     for (const rect of rects) {
       paint.setColor(skia.Color(rect.color));
@@ -37,16 +37,16 @@ export function writeTestImage(services, uri, { width, height, color, rects = []
     }
   }
 
-  return runInDisposalScope(async (track) => {
-    const image = track(await renderImage(services, { width, height }, drawRects));
+  return runInDisposalScope(async (trackResource) => {
+    const image = trackResource(await renderImage(services, { width, height }, drawRects));
     await writePng(services, image, uri);
   });
 }
 
 /** Returns { width, height, pixels, getPixel(x, y) } of the file. A pixel is [r, g, b, a]. */
 export function readBitmap(services, uri) {
-  return runInDisposalScope(async (track) => {
-    const image = track(await decodeImageFile(services, uri));
+  return runInDisposalScope(async (trackResource) => {
+    const image = trackResource(await decodeImageFile(services, uri));
     const { width, height } = getImageSize(image);
     const pixels = readPixels(image);
 
@@ -60,8 +60,8 @@ export function readBitmap(services, uri) {
 }
 
 export function readImageSize(services, uri) {
-  return runInDisposalScope(async (track) =>
-    getImageSize(track(await decodeImageFile(services, uri))),
+  return runInDisposalScope(async (trackResource) =>
+    getImageSize(trackResource(await decodeImageFile(services, uri))),
   );
 }
 
@@ -74,7 +74,11 @@ function createBrightnessMatrix(brightness) {
   ].flat();
 }
 
-function drawTransformedImage({ canvas, skia, track }, image, { transform, brightness = 1 }) {
+function drawTransformedImage(
+  { canvas, skia, trackResource },
+  image,
+  { transform, brightness = 1 },
+) {
   const { width, height } = getImageSize(image);
   const frameHeight = Math.max(height, width / FRAME_ASPECT_RATIO);
   canvas.translate(width / 2 + transform.dx * frameHeight, height / 2 + transform.dy * frameHeight);
@@ -82,10 +86,14 @@ function drawTransformedImage({ canvas, skia, track }, image, { transform, brigh
   canvas.scale(transform.scale, transform.scale);
   canvas.translate(-width / 2, -height / 2);
 
-  const paint = track(skia.Paint());
+  const paint = trackResource(skia.Paint());
   const { Clamp } = TileMode;
-  paint.setShader(track(image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, MipmapMode.None)));
-  paint.setColorFilter(track(skia.ColorFilter.MakeMatrix(createBrightnessMatrix(brightness))));
+  paint.setShader(
+    trackResource(image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, MipmapMode.None)),
+  );
+  paint.setColorFilter(
+    trackResource(skia.ColorFilter.MakeMatrix(createBrightnessMatrix(brightness))),
+  );
   canvas.drawPaint(paint);
 }
 
@@ -94,11 +102,11 @@ function drawTransformedImage({ canvas, skia, track }, image, { transform, brigh
  * brightness factor. Edge pixels fill the area that the transform uncovers.
  */
 export function writeTransformedImage(services, { sourceUri, targetUri, ...options }) {
-  return runInDisposalScope(async (track) => {
-    const image = track(await decodeImageFile(services, sourceUri));
+  return runInDisposalScope(async (trackResource) => {
+    const image = trackResource(await decodeImageFile(services, sourceUri));
     const transformedImage = await renderImage(services, getImageSize(image), (context) =>
       drawTransformedImage(context, image, options),
     );
-    await writeJpeg(services, track(transformedImage), targetUri);
+    await writeJpeg(services, trackResource(transformedImage), targetUri);
   });
 }

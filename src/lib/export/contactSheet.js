@@ -1,11 +1,11 @@
 import { WEIGHT_METRIC } from '../../data/metrics';
-import { createTextContext, MARGIN, SHEET_COLORS, SHEET_WIDTH } from '../coach/sheet/drawing';
-import { createMeasurementSection, createWeightSection } from '../coach/sheet/numberSections';
-import { createPoseSection } from '../coach/sheet/poseSection';
-import { createNoteSection, createTitleSection } from '../coach/sheet/textSections';
 import { runInDisposalScope } from '../graphics/disposal';
 import { writeJpeg } from '../graphics/imageFiles';
 import { renderImage } from '../graphics/render';
+import { createTextContext, MARGIN, SHEET_COLORS, SHEET_WIDTH } from './sheet/drawing';
+import { createMeasurementSection, createWeightSection } from './sheet/numberSections';
+import { createPoseSection } from './sheet/poseSection';
+import { createNoteSection, createTitleSection } from './sheet/textSections';
 
 const SECTION_GAP = 24;
 const JPEG_QUALITY = 85;
@@ -26,8 +26,8 @@ function createSections(services, textContext, { report, reportProgress }) {
 
 /** Writes a JPEG of the week to uri: the stage of prep, the numbers, the note and the poses. */
 export function writeContactSheet(services, { report, uri, reportProgress }) {
-  return runInDisposalScope(async (track) => {
-    const textContext = await createTextContext(services, track);
+  return runInDisposalScope(async (trackResource) => {
+    const textContext = await createTextContext(services, trackResource);
     const sections = createSections(services, textContext, { report, reportProgress });
     const contentHeight = sections.reduce((sum, section) => sum + section.height + SECTION_GAP, 0);
     const size = { width: SHEET_WIDTH, height: contentHeight - SECTION_GAP + 2 * MARGIN };
@@ -39,6 +39,6 @@ export function writeContactSheet(services, { report, uri, reportProgress }) {
         canvas.translate(0, section.height + SECTION_GAP);
       }
     });
-    await writeJpeg(services, track(image), uri, JPEG_QUALITY);
+    await writeJpeg(services, trackResource(image), uri, JPEG_QUALITY);
   });
 }

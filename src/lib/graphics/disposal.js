@@ -1,17 +1,17 @@
 /**
- * Calls operation(track) and then disposes of every Skia object that was passed to track, also
- * after an error. track returns its argument.
+ * Calls operation(trackResource) and then disposes of every Skia object that was passed to
+ * trackResource, also after an error. trackResource returns its argument.
  */
 export async function runInDisposalScope(operation) {
   const resources = [];
 
-  function track(resource) {
+  function trackResource(resource) {
     resources.push(resource);
     return resource;
   }
 
   try {
-    return await operation(track);
+    return await operation(trackResource);
   } finally {
     resources.reverse().forEach((resource) => resource.dispose());
   }

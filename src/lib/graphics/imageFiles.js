@@ -25,8 +25,8 @@ export async function decodeImageFile({ files, graphics }, uri) {
  * Use it for an image that is drawn repeatedly: native Skia can decode a large file on every draw.
  */
 export function decodeScaledImageFile(services, uri, maxEdge) {
-  return runInDisposalScope(async (track) => {
-    const image = track(await decodeImageFile(services, uri));
+  return runInDisposalScope(async (trackResource) => {
+    const image = trackResource(await decodeImageFile(services, uri));
     return resizeImage(services, image, limitSize(getImageSize(image), maxEdge));
   });
 }

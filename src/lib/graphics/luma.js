@@ -21,8 +21,8 @@ export function convertToLuma(pixels) {
 
 /** Divides the image at uri into width x height cells and returns their mean luminance by row. */
 export function readLumaGrid(services, uri, { width, height }) {
-  return runInDisposalScope(async (track) => {
-    const image = track(await decodeImageFile(services, uri));
+  return runInDisposalScope(async (trackResource) => {
+    const image = trackResource(await decodeImageFile(services, uri));
     return convertToLuma(await readScaledPixels(services, image, { width, height }));
   });
 }

@@ -21,15 +21,17 @@ export function readPixels(image) {
 
 /** Returns the RGBA bytes of image at width x height. Each pixel is the mean of its source area. */
 export function readScaledPixels(services, image, { width, height }) {
-  return runInDisposalScope(async (track) => {
+  return runInDisposalScope(async (trackResource) => {
     // Mipmap sampling is an exact box filter only when the scale is a power of two.
-    const supersampledImage = track(
+    const supersampledImage = trackResource(
       await resizeImage(services, image, {
         width: width * SUPERSAMPLING_FACTOR,
         height: height * SUPERSAMPLING_FACTOR,
       }),
     );
-    return readPixels(track(await resizeImage(services, supersampledImage, { width, height })));
+    return readPixels(
+      trackResource(await resizeImage(services, supersampledImage, { width, height })),
+    );
   });
 }
 

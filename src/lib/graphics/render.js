@@ -2,20 +2,20 @@ import { FilterMode, MipmapMode } from '@shopify/react-native-skia/lib/module/sk
 import { runInDisposalScope } from './disposal';
 
 /**
- * Calls drawContent({ canvas, skia, track }) on a transparent offscreen surface and returns the
- * result as an image, which the caller disposes of. drawContent may be asynchronous; the objects
- * that it passes to track are disposed of with the surface.
+ * Calls drawContent({ canvas, skia, trackResource }) on a transparent offscreen surface and
+ * returns the result as an image, which the caller disposes of. drawContent may be asynchronous;
+ * the objects that it passes to trackResource are disposed of with the surface.
  */
 export async function renderImage({ graphics }, { width, height }, drawContent) {
   const skia = await graphics.loadSkia();
-  return runInDisposalScope(async (track) => {
+  return runInDisposalScope(async (trackResource) => {
     // A raster surface needs no GPU context, which iOS denies to an app in the background.
     const surface = skia.Surface.Make(width, height);
     if (!surface) {
       throw new Error(`Cannot allocate a ${width}x${height} surface`);
     }
-    track(surface);
-    await drawContent({ canvas: surface.getCanvas(), skia, track });
+    trackResource(surface);
+    await drawContent({ canvas: surface.getCanvas(), skia, trackResource });
     return surface.makeImageSnapshot();
   });
 }

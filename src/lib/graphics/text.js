@@ -1,41 +1,36 @@
-const MISSING_GLYPH_ID = 0;
+const FONT_WEIGHTS = ['regular', 'bold'];
 
-/** Returns the bundled { regular, bold } typefaces. */
-export async function loadTypefaces({ graphics }) {
-  return {
-    regular: await graphics.loadTypeface('regular'),
-    bold: await graphics.loadTypeface('bold'),
-  };
-}
-
-/** The first argument of each function below is the one that renderImage passes. */
-export function createPaint({ skia, track }, color) {
-  const paint = track(skia.Paint());
+/** The first argument is the one that renderImage passes, or a text context. */
+export function createPaint({ skia, trackResource }, color) {
+  const paint = trackResource(skia.Paint());
   paint.setColor(skia.Color(color));
   return paint;
 }
 
-export function measureText({ skia, track }, text, { typeface, size }) {
-  const font = track(skia.Font(typeface, size));
-  return font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0);
-}
-
-// Skia's drawText has no font fallback, and would draw a box for an emoji.
-function removeMissingCharacters({ skia, track }, text, { typeface, size }) {
-  const glyphIds = track(skia.Font(typeface, size)).getGlyphIDs(text);
-  return [...text].filter((_, index) => glyphIds[index] !== MISSING_GLYPH_ID).join('');
+/** Returns the context that createParagraph needs. */
+export async function createTextContext({ graphics }, trackResource) {
+  const skia = await graphics.loadSkia();
+  const fontProvider = trackResource(skia.TypefaceFontProvider.Make());
+  for (const weight of FONT_WEIGHTS) {
+    fontProvider.registerFont(await graphics.loadTypeface(weight), weight);
+  }
+  return { skia, trackResource, fontProvider };
 }
 
 /**
- * Draws one line with its baseline at y, in a smaller size if it would exceed maxWidth. Characters
- * that the typeface lacks are omitted.
+ * Lays out text within width. Unlike canvas.drawText, a paragraph shapes every script, and takes the
+ * glyphs that the bundled typeface lacks from the phone's fonts.
  */
-export function drawText(context, text, { x, y, typeface, size, color, maxWidth }) {
-  const line = text && removeMissingCharacters(context, text, { typeface, size });
-  if (!line) {
-    return;
-  }
-  const { canvas, skia, track } = context;
-  const fittedSize = size * Math.min(1, maxWidth / measureText(context, line, { typeface, size }));
-  canvas.drawText(line, x, y, createPaint(context, color), track(skia.Font(typeface, fittedSize)));
+export function createParagraph(
+  { skia, trackResource, fontProvider },
+  text,
+  { width, size, color, weight = 'bold', maxLines = 1 },
+) {
+  // The native builder has no dispose method.
+  const builder = skia.ParagraphBuilder.Make({ maxLines, ellipsis: '…' }, fontProvider);
+  builder.pushStyle({ color: skia.Color(color), fontFamilies: [weight], fontSize: size });
+  builder.addText(text);
+  const paragraph = trackResource(builder.build());
+  paragraph.layout(width);
+  return paragraph;
 }

@@ -2,12 +2,11 @@ import { THUMBNAIL_LONG_EDGE } from '../../constants/limits';
 import { getPhoto, updatePhoto } from '../../db/photoRepository';
 import { getCutoutPath, getThumbnailPath } from '../../domain/paths';
 import { runWithScaledPhoto } from '../graphics/photoDecoding';
-import { createCutout } from '../vision/cutout';
+import { createCutout, MAX_CUTOUT_EDGE } from '../vision/cutout';
 import { commitFiles } from './storage';
 import { runInTemporaryDirectory } from './temporaryFiles';
 
 export const THUMBNAIL_OPTIONS = { maxLongEdge: THUMBNAIL_LONG_EDGE, quality: 0.8 };
-const CUTOUT_LONG_EDGE = 2048;
 
 /** Moves the file at uri to path and stores path in the photo's column. */
 function attachDerivedFile(services, { photoId, column, uri, path }) {
@@ -40,7 +39,7 @@ export async function ensureCutout(services, { photoId, onProgress }) {
     const uri = `${directoryUri}/cutout.png`;
     const hasPerson = await runWithScaledPhoto(
       services,
-      { uri: services.files.getDocumentUri(fileUri), maxLongEdge: CUTOUT_LONG_EDGE },
+      { uri: services.files.getDocumentUri(fileUri), maxLongEdge: MAX_CUTOUT_EDGE },
       (sourceUri) => createCutout(services, { sourceUri, targetUri: uri, onProgress }),
     );
     if (!hasPerson) {

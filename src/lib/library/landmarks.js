@@ -1,8 +1,6 @@
 import { getPhotoLandmarks, setPhotoLandmarks } from '../../db/photoRepository';
 import { runWithScaledPhoto } from '../graphics/photoDecoding';
-import { detectLandmarks } from '../vision/detectPose';
-
-const DETECTION_LONG_EDGE = 1280;
+import { detectLandmarks, MAX_PHOTO_EDGE } from '../vision/detectPose';
 
 /** Returns the photo's landmarks, or null without a person. Detection runs once per photo. */
 export async function loadLandmarks(services, photo) {
@@ -13,7 +11,7 @@ export async function loadLandmarks(services, photo) {
   }
   const landmarks = await runWithScaledPhoto(
     services,
-    { uri: files.getDocumentUri(photo.fileUri), maxLongEdge: DETECTION_LONG_EDGE },
+    { uri: files.getDocumentUri(photo.fileUri), maxLongEdge: MAX_PHOTO_EDGE },
     (scaledUri) => detectLandmarks(services, scaledUri),
   );
   await setPhotoLandmarks(database, photo.id, landmarks).catch(logger.logError);

@@ -8,7 +8,7 @@ import { getContainRect, getImageSize } from '../graphics/geometry';
 import { decodeImageFile, writeJpeg } from '../graphics/imageFiles';
 import { decodePhoto } from '../graphics/photoDecoding';
 import { drawImageInRect, renderImage } from '../graphics/render';
-import { createPaint, drawText, measureText } from '../graphics/text';
+import { createPaint, createParagraph, createTextContext } from '../graphics/text';
 import { ensureCutout } from '../library/derivedFiles';
 import { loadLandmarks } from '../library/landmarks';
 import { drawBackdrop } from '../vision/cutout';
@@ -17,7 +17,7 @@ const { colors } = THEMES.photo;
 
 // Larger than the frame, because alignment can enlarge the photo.
 const SOURCE_LONG_EDGE = 1920;
-const CAPTION = { margin: 36, padding: 24, height: 80, radius: 20, size: 40, baseline: 54 };
+const CAPTION = { margin: 36, padding: 24, height: 80, radius: 20, size: 40 };
 
 /** Returns the photo's landmarks, or null when it shows no person or detection fails. */
 export async function findLandmarks(services, photo) {
@@ -69,27 +69,22 @@ function drawTransformedImage(canvas, image, { scale, rotate, dx, dy }) {
   canvas.restore();
 }
 
-function drawCaption(context, caption, typeface) {
-  const { margin, padding, height, radius, size, baseline } = CAPTION;
-  const textWidth = measureText(context, caption, { typeface, size });
-  const rect = context.skia.XYWHRect(
-    margin,
-    TIMELAPSE_SIZE.height - margin - height,
-    textWidth + 2 * padding,
-    height,
-  );
-  context.canvas.drawRRect(
-    context.skia.RRectXY(rect, radius, radius),
-    createPaint(context, colors.photoTag),
-  );
-  drawText(context, caption, {
-    x: rect.x + padding,
-    y: rect.y + baseline,
-    typeface,
+async function drawCaption(services, context, caption) {
+  const { margin, padding, height, radius, size } = CAPTION;
+  const textContext = await createTextContext(services, context.trackResource);
+  const paragraph = createParagraph(textContext, caption, {
+    width: TIMELAPSE_SIZE.width,
     size,
     color: colors.white,
-    maxWidth: textWidth,
   });
+  const rect = {
+    x: margin,
+    y: TIMELAPSE_SIZE.height - margin - height,
+    width: paragraph.getLongestLine() + 2 * padding,
+    height,
+  };
+  context.canvas.drawRRect({ rect, rx: radius, ry: radius }, createPaint(context, colors.photoTag));
+  paragraph.paint(context.canvas, rect.x + padding, rect.y + (height - paragraph.getHeight()) / 2);
 }
 
 /** Writes the photo, or the cutout at cutoutPath, to uri as an opaque JPEG of TIMELAPSE_SIZE. */
@@ -98,9 +93,9 @@ export function writeFrame(
   { photo, transform, cutoutPath },
   { backdropId, caption, uri },
 ) {
-  const { files, graphics } = services;
-  return runInDisposalScope(async (track) => {
-    const image = track(
+  const { files } = services;
+  return runInDisposalScope(async (trackResource) => {
+    const image = trackResource(
       cutoutPath
         ? await decodeImageFile(services, files.getDocumentUri(cutoutPath))
         : await decodePhoto(services, files.getDocumentUri(photo.fileUri), SOURCE_LONG_EDGE),
@@ -113,9 +108,9 @@ export function writeFrame(
       }
       drawTransformedImage(context.canvas, image, transform);
       if (caption) {
-        drawCaption(context, caption, await graphics.loadTypeface('bold'));
+        await drawCaption(services, context, caption);
       }
     });
-    await writeJpeg(services, track(frameImage), uri);
+    await writeJpeg(services, trackResource(frameImage), uri);
   });
 }

@@ -5,7 +5,7 @@ import { findPerson, FRAME_VIEWS, PHOTO_VIEWS } from './personSearch';
 import { refinePose } from './poseRefinement';
 import { getSilhouetteBounds } from './silhouette';
 
-const MAX_PHOTO_EDGE = 1280;
+export const MAX_PHOTO_EDGE = 1280;
 const MAX_FRAME_EDGE = 640;
 const DECIMAL_COUNT = 4;
 const STORED_NAMES = [
@@ -47,8 +47,8 @@ function createLandmarks(points, bounds, { width, height }) {
  * a part that is cut off. Left and right in point names are the athlete's own.
  */
 export function detectLandmarks(services, uri) {
-  return runInDisposalScope(async (track) => {
-    const image = track(await decodeScaledImageFile(services, uri, MAX_PHOTO_EDGE));
+  return runInDisposalScope(async (trackResource) => {
+    const image = trackResource(await decodeScaledImageFile(services, uri, MAX_PHOTO_EDGE));
     const estimate = await findPerson(services, image, PHOTO_VIEWS);
     if (!estimate) {
       return null;
@@ -60,8 +60,8 @@ export function detectLandmarks(services, uri) {
 
 /** A faster and less exact detectLandmarks for camera samples. */
 export function detectFrameLandmarks(services, uri) {
-  return runInDisposalScope(async (track) => {
-    const image = track(await decodeScaledImageFile(services, uri, MAX_FRAME_EDGE));
+  return runInDisposalScope(async (trackResource) => {
+    const image = trackResource(await decodeScaledImageFile(services, uri, MAX_FRAME_EDGE));
     const estimate = await findPerson(services, image, FRAME_VIEWS);
     if (!estimate) {
       return null;

@@ -27,12 +27,12 @@ function createLogitImage(services, maskLogits) {
 
 // Returns the mean of the estimates' masks over cropRect of the photo, at size.
 function renderMeanMask(services, estimates, cropRect, size) {
-  return renderImage(services, size, async ({ canvas, skia, track }) => {
-    const paint = track(skia.Paint());
+  return renderImage(services, size, async ({ canvas, skia, trackResource }) => {
+    const paint = trackResource(skia.Paint());
     canvas.scale(size.width / cropRect.width, size.height / cropRect.height);
     canvas.translate(-cropRect.x, -cropRect.y);
     for (const [index, { maskLogits, region }] of estimates.entries()) {
-      const logitImage = track(await createLogitImage(services, maskLogits));
+      const logitImage = trackResource(await createLogitImage(services, maskLogits));
       // Drawing layer n at opacity 1 / n keeps a running mean.
       paint.setAlphaf(1 / (index + 1));
       canvas.save();
@@ -45,30 +45,37 @@ function renderMeanMask(services, estimates, cropRect, size) {
 
 // Returns the mean colour around each pixel of the person (side = 1) or of the room (side = -1).
 function renderLocalColors(services, { photo, mask, side }) {
-  return runInDisposalScope(async (track) => {
+  return runInDisposalScope(async (trackResource) => {
     const certainPixels = await renderShader(services, getImageSize(mask), {
       source: CERTAIN_PIXELS_SHADER,
       images: [photo, mask],
       uniforms: [side],
     });
-    return blurImage(services, track(certainPixels), COLOR_BLUR_CELLS * MATTE_PIXELS_PER_CELL);
+    return blurImage(
+      services,
+      trackResource(certainPixels),
+      COLOR_BLUR_CELLS * MATTE_PIXELS_PER_CELL,
+    );
   });
 }
 
 // Returns fullPhoto with the room removed. mask covers the same area at the matte's resolution.
-function applyMask(services, fullPhoto, mask) {
-  return runInDisposalScope(async (track) => {
+function applyMask(services, { fullPhoto, mask, onProgress }) {
+  return runInDisposalScope(async (trackResource) => {
     const size = getImageSize(mask);
-    const photo = track(await resizeImage(services, fullPhoto, size));
-    const personColors = track(await renderLocalColors(services, { photo, mask, side: 1 }));
-    const roomColors = track(await renderLocalColors(services, { photo, mask, side: -1 }));
+    const photo = trackResource(await resizeImage(services, fullPhoto, size));
+    const personColors = trackResource(await renderLocalColors(services, { photo, mask, side: 1 }));
+    await onProgress(0.2);
+    const roomColors = trackResource(await renderLocalColors(services, { photo, mask, side: -1 }));
+    await onProgress(0.4);
     const rawMatte = await renderShader(services, size, {
       source: MATTE_SHADER,
       images: [photo, mask, personColors, roomColors],
     });
-    const matte = track(
-      await blurImage(services, track(rawMatte), EDGE_BLUR_CELLS * MATTE_PIXELS_PER_CELL),
+    const matte = trackResource(
+      await blurImage(services, trackResource(rawMatte), EDGE_BLUR_CELLS * MATTE_PIXELS_PER_CELL),
     );
+    await onProgress(0.6);
     return renderShader(services, getImageSize(fullPhoto), {
       source: CUTOUT_SHADER,
       images: [fullPhoto, matte, personColors],
@@ -87,8 +94,11 @@ function getCropRect(image, bounds, margin) {
   };
 }
 
-/** Returns a copy of image that is transparent outside the person. The caller disposes of it. */
-export function renderCutout(services, image, estimates) {
+/**
+ * Returns a copy of image that is transparent outside the person. The caller disposes of it.
+ * Awaits onProgress(fraction) between the shader passes, each of which blocks the thread.
+ */
+export function renderCutout(services, image, { estimates, onProgress }) {
   const cellSize = estimates[0].region.size / MASK_SIZE;
   // The shaders run on the CPU, so they see only the part of the photo around the person.
   const bounds = getSilhouetteBounds(estimates);
@@ -99,13 +109,15 @@ export function renderCutout(services, image, estimates) {
     height: Math.ceil(cropRect.height * matteScale),
   };
 
-  return renderImage(services, getImageSize(image), async ({ canvas, track }) => {
+  return renderImage(services, getImageSize(image), async ({ canvas, trackResource }) => {
     const croppedPhoto = await renderImage(services, cropRect, (context) =>
       context.canvas.drawImage(image, -cropRect.x, -cropRect.y),
     );
-    track(croppedPhoto);
-    const mask = track(await renderMeanMask(services, estimates, cropRect, matteSize));
-    const person = track(await applyMask(services, croppedPhoto, mask));
+    trackResource(croppedPhoto);
+    const mask = trackResource(await renderMeanMask(services, estimates, cropRect, matteSize));
+    const person = trackResource(
+      await applyMask(services, { fullPhoto: croppedPhoto, mask, onProgress }),
+    );
     canvas.drawImage(person, cropRect.x, cropRect.y);
   });
 }

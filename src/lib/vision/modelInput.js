@@ -10,18 +10,20 @@ const TARGET_MEAN_BYTE = 115;
 const MAX_GAIN = 8;
 
 function readRegionPixels(services, image, region, { inputSize, tileMode }) {
-  function drawRegion({ canvas, skia, track }) {
-    const paint = track(skia.Paint());
+  function drawRegion({ canvas, skia, trackResource }) {
+    const paint = trackResource(skia.Paint());
     paint.setShader(
-      track(image.makeShaderOptions(tileMode, tileMode, FilterMode.Linear, MipmapMode.Nearest)),
+      trackResource(
+        image.makeShaderOptions(tileMode, tileMode, FilterMode.Linear, MipmapMode.Nearest),
+      ),
     );
     applyImageToRegionTransform(canvas, region, inputSize);
     canvas.drawPaint(paint);
   }
 
   const size = { width: inputSize, height: inputSize };
-  return runInDisposalScope(async (track) =>
-    readPixels(track(await renderImage(services, size, drawRegion))),
+  return runInDisposalScope(async (trackResource) =>
+    readPixels(trackResource(await renderImage(services, size, drawRegion))),
   );
 }
 

@@ -3,8 +3,8 @@ import { runInDisposalScope } from '../../../src/lib/graphics/disposal';
 test('disposes of a tracked object after the operation has finished', async () => {
   const events = [];
 
-  await runInDisposalScope(async (track) => {
-    track({ dispose: () => events.push('disposed') });
+  await runInDisposalScope(async (trackResource) => {
+    trackResource({ dispose: () => events.push('disposed') });
     await Promise.resolve();
     events.push('finished');
   });
@@ -15,8 +15,8 @@ test('disposes of a tracked object after the operation has finished', async () =
 test('disposes of a tracked object when the operation throws', async () => {
   const resource = { dispose: jest.fn() };
 
-  const promise = runInDisposalScope((track) => {
-    track(resource);
+  const promise = runInDisposalScope((trackResource) => {
+    trackResource(resource);
     throw new Error('Draw failed');
   });
 

@@ -42,8 +42,8 @@ function drawPlaceholder(context, text, { x, y, width, height }) {
 async function drawPhoto(services, context, photo, rect) {
   const { canvas } = context;
   try {
-    await runInDisposalScope(async (track) => {
-      const image = track(await decodeTileImage(services, photo, rect.height));
+    await runInDisposalScope(async (trackResource) => {
+      const image = trackResource(await decodeTileImage(services, photo, rect.height));
       canvas.save();
       canvas.clipRRect({ rect, rx: CORNER_RADIUS, ry: CORNER_RADIUS }, ClipOp.Intersect, true);
       drawImageInRect(canvas, image, getContainRect(getImageSize(image), rect));
