@@ -15,7 +15,7 @@ function findChromium() {
 }
 
 // PREVIEW_URL selects a running development server instead of the exported preview.
-const { CHROMIUM_PATH, PREVIEW_URL } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 
 module.exports = defineConfig({
   timeout: 120000,
@@ -27,7 +27,7 @@ module.exports = defineConfig({
     baseURL: PREVIEW_URL ?? `http://127.0.0.1:${PREVIEW_PORT}`,
     viewport: { width: 390, height: 844 },
     actionTimeout: 30000,
-    launchOptions: { executablePath: CHROMIUM_PATH ?? findChromium() },
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },

@@ -1,11 +1,10 @@
 import { REFUSAL_MESSAGES } from '../src/constants/billing';
 
-export const BILLING_MODES = ['succeed', 'cancelled', 'slow', 'unreachable', 'pending', 'refused'];
 export const SLOW_REPLY_DELAY_MS = 3000;
 
 /** A store that keeps one subscription in memory. */
 export class FakeBilling {
-  /** One of BILLING_MODES. */
+  /** 'succeed', 'cancelled', 'slow', 'unreachable', 'pending' or 'refused'. */
   mode = 'succeed';
   isPremium = false;
   hasPendingPurchase = false;

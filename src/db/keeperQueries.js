@@ -67,15 +67,6 @@ export async function getKeeper(database, photoId) {
   return row && parseKeeper(row);
 }
 
-export async function countKeepers(database, criteria) {
-  const filter = createKeeperFilter(criteria);
-  const row = await database.queryRow(
-    `SELECT COUNT(*) AS rowCount FROM ${KEEPER_TABLES} WHERE ${filter.sql}`,
-    filter.parameters,
-  );
-  return row.rowCount;
-}
-
 // A saved check-in holds only keepers. Counting the pose index and subtracting the few unsaved
 // shots is ten times faster than joining every photo to its check-in.
 function listSlotsOfAllShows(database) {

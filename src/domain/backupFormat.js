@@ -3,7 +3,7 @@ import { BACKUP_MAX_ENTRY_COUNT } from '../constants/limits';
 import { DATABASE_FILE_NAME, MANIFEST_FILE_NAME } from '../constants/storagePaths';
 import { CodedError } from '../utils/CodedError';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const APP_ID = 'quarter-turn';
 const MANIFEST_MAX_BYTES = 64 * 1024;

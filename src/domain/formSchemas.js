@@ -9,7 +9,7 @@ import { collapseWhitespace, isSameName } from './text';
 import { containsPhrase, splitWords, VOICE_COMMANDS } from './voicePhrase';
 
 /** Returns the schema of a required single-line text field. */
-export function createNameSchema(maxLength, requiredMessage) {
+function createNameSchema(maxLength, requiredMessage) {
   return string()
     .transform((text) => collapseWhitespace(text))
     .required(requiredMessage)

@@ -8,7 +8,7 @@ const GREEN_WEIGHT = 0.587;
 const BLUE_WEIGHT = 0.114;
 
 /** Converts RGBA bytes to one luminance byte per pixel. */
-export function convertToLuma(pixels) {
+function convertToLuma(pixels) {
   return Uint8Array.from({ length: pixels.length / BYTES_PER_PIXEL }, (_, index) => {
     const offset = index * BYTES_PER_PIXEL;
     return Math.round(

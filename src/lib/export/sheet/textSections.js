@@ -2,7 +2,8 @@ import { formatFullDate } from '../../../domain/dates';
 import { formatPrepStage } from '../../../domain/prep';
 import { formatShowDetails } from '../../../domain/shows';
 import { collapseWhitespace, joinDetails } from '../../../domain/text';
-import { CONTENT_WIDTH, createParagraph, drawCard, drawParagraph, SHEET_COLORS } from './drawing';
+import { createParagraph } from '../../graphics/text';
+import { CONTENT_WIDTH, drawCard, drawParagraph, SHEET_COLORS } from './drawing';
 
 const TITLE_HEIGHT = 176;
 const BADGE_WIDTH = 600;
@@ -43,6 +44,7 @@ export function createNoteSection(textContext, note) {
   const paragraph = createParagraph(textContext, `“${collapseWhitespace(note)}”`, {
     width: CONTENT_WIDTH - 2 * NOTE_PADDING,
     size: 40,
+    color: SHEET_COLORS.text,
     weight: 'regular',
     maxLines: NOTE_MAX_LINE_COUNT,
   });
