@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
 import {
   useGetLatestCheckInQuery,
@@ -49,7 +50,11 @@ export default function CheckInSection({ show, children }) {
         </Card>
       )}
       <WeightCard />
-      {latestQuery.data && <LastCheckInCard checkIn={latestQuery.data} />}
+      {latestQuery.data && (
+        <Animated.View key={latestQuery.data.id} entering={FadeInDown.duration(350)}>
+          <LastCheckInCard checkIn={latestQuery.data} />
+        </Animated.View>
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated, { FadeInUp, ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useStyles } from '../../context/ThemeContext';
@@ -48,7 +48,9 @@ function Toast({ message, tone = 'success', action, onClose }) {
       entering={FadeInUp.duration(200)}
       style={[styles.toast, !action && styles.passive, { top }]}
     >
-      <IconCircle name={TONE_ICONS[tone]} size={36} tone={tone} />
+      <Animated.View entering={ZoomIn.delay(120).duration(250)}>
+        <IconCircle name={TONE_ICONS[tone]} size={36} tone={tone} />
+      </Animated.View>
       <AppText variant="bodyStrong" style={styles.message}>
         {message}
       </AppText>
