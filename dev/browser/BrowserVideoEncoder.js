@@ -7,7 +7,7 @@ export class BrowserVideoEncoder {
   async encodeVideo(video, { onProgress, signal } = {}) {
     const { frameUris, frameDurationMs, width, height, outputUri } = video;
     const { BufferTarget, CanvasSource, Mp4OutputFormat, Output, Quality } =
-      await import('mediabunny');
+      await import('./mediabunny');
     const frameDurationSeconds = frameDurationMs / 1000;
     const canvas = new OffscreenCanvas(width, height);
     const source = new CanvasSource(canvas, { codec: 'avc', quality: new Quality('high') });

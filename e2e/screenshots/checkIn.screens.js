@@ -81,6 +81,7 @@ test('capture with the longest texts', async ({ page }) => {
   await sayWords(page, 'skip');
   await captureScreen(page, 'capture-long-phrase');
   await setFakeState(page, 'camera', { scene: 'empty' });
+  await page.waitForFunction(() => globalThis.previewServices.speech.isListening);
   await page.evaluate(() => globalThis.previewServices.speech.endRecognition('not-allowed'));
   await expectText(page, 'Step into the frame');
   await captureScreen(page, 'capture-long-fallback');
