@@ -41,6 +41,8 @@ function createExpoProject(displayName, platform, directories) {
 
 module.exports = {
   testTimeout: 120000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     createExpoProject('ios', 'ios', PHONE_DIRECTORIES),
     createExpoProject('android', 'android', PHONE_DIRECTORIES),

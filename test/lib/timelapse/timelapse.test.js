@@ -11,8 +11,8 @@ jest.mock('../../../src/lib/timelapse/frames', () => ({
   ...jest.requireActual('../../../src/lib/timelapse/frames'),
   writeFrame: jest.fn(),
 }));
-jest.mock('../../../src/lib/vision/cutout', () => ({ createCutout: jest.fn() }));
-jest.mock('../../../src/lib/vision/detectPose', () => ({ detectLandmarks: jest.fn() }));
+jest.mock('../../../src/lib/vision/cutout');
+jest.mock('../../../src/lib/vision/detectPose');
 
 const VIDEO_URI = `${OUTPUT_DIRECTORY_URI}/2022-03-05_front_timelapse.mp4`;
 
