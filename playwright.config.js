@@ -37,7 +37,7 @@ module.exports = defineConfig({
   webServer: PREVIEW_URL
     ? undefined
     : {
-        command: `npx http-server dev/dist -a 127.0.0.1 -p ${PREVIEW_PORT} --silent`,
+        command: `npx expo serve dev/dist --port ${PREVIEW_PORT}`,
         port: PREVIEW_PORT,
       },
 });

@@ -28,9 +28,15 @@ async function dragPoseAbove(page, poseName, targetPoseName) {
   const targetHandle = page.getByTestId(`Drag ${targetPoseName}`);
   await handle.hover();
   const { x, y, width } = await targetHandle.boundingBox();
-  await page.mouse.down();
-  // The row grows when the drag is active.
-  await expect.poll(async () => (await handle.boundingBox()).width).toBeGreaterThan(width);
+  // The list ignores a press until it has measured its rows. The row grows once the drag is active.
+  await expect(async () => {
+    await page.mouse.up();
+    await handle.hover();
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await handle.boundingBox()).width, { timeout: 3000 })
+      .toBeGreaterThan(width);
+  }).toPass();
   await page.mouse.move(x + width / 2, y, { steps: 10 });
   await expect.poll(async () => (await targetHandle.boundingBox()).y).toBeGreaterThan(y);
   await page.mouse.up();
