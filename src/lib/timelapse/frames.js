@@ -1,3 +1,4 @@
+import { FilterMode, MipmapMode, TileMode } from '@shopify/react-native-skia/lib/module/skia/types';
 import { TIMELAPSE_SIZE } from '../../constants/limits';
 import { THEMES } from '../../constants/theme';
 import { formatWeight } from '../../domain/measurements';
@@ -17,6 +18,7 @@ const { colors } = THEMES.photo;
 
 // Larger than the frame, because alignment can enlarge the photo.
 const SOURCE_LONG_EDGE = 1920;
+const MIN_FILLED_FRACTION = 0.98;
 const CAPTION = { margin: 36, padding: 24, height: 80, radius: 20, size: 40 };
 
 /** Returns the photo's landmarks, or null when it shows no person or detection fails. */
@@ -55,17 +57,38 @@ export function formatFrameCaption({ show, localDate, weight }, units) {
   return joinDetails(formatPrepStage(show, localDate), formatWeight(weight, units));
 }
 
-function drawTransformedImage(canvas, image, { scale, rotate, dx, dy }) {
+/** Fills the canvas with image at rect, repeating its edge pixels outside rect. */
+function drawExtendedImage({ canvas, skia, trackResource }, image, rect) {
+  const { Clamp } = TileMode;
+  const paint = trackResource(skia.Paint());
+  paint.setShader(
+    trackResource(image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, MipmapMode.Nearest)),
+  );
+  canvas.translate(rect.x, rect.y);
+  canvas.scale(rect.width / image.width(), rect.height / image.height());
+  canvas.drawPaint(paint);
+}
+
+function drawTransformedImage(context, image, { transform: { scale, rotate, dx, dy }, isCutout }) {
+  const { canvas } = context;
   const { width, height } = TIMELAPSE_SIZE;
+  const rect = getContainRect(getImageSize(image), {
+    x: -width / 2,
+    y: -height / 2,
+    width,
+    height,
+  });
+  const fillsFrame = (rect.width * rect.height) / (width * height) > MIN_FILLED_FRACTION;
   canvas.save();
   canvas.translate(width / 2 + dx * height, height / 2 + dy * height);
   canvas.rotate((rotate * 180) / Math.PI, 0, 0);
   canvas.scale(scale, scale);
-  drawImageInRect(
-    canvas,
-    image,
-    getContainRect(getImageSize(image), { x: -width / 2, y: -height / 2, width, height }),
-  );
+  // The edges that alignment uncovers would otherwise flicker black from frame to frame.
+  if (fillsFrame && !isCutout) {
+    drawExtendedImage(context, image, rect);
+  } else {
+    drawImageInRect(canvas, image, rect);
+  }
   canvas.restore();
 }
 
@@ -106,7 +129,7 @@ export function writeFrame(
       } else {
         context.canvas.clear(context.skia.Color(colors.background));
       }
-      drawTransformedImage(context.canvas, image, transform);
+      drawTransformedImage(context, image, { transform, isCutout: Boolean(cutoutPath) });
       if (caption) {
         await drawCaption(services, context, caption);
       }
