@@ -1,4 +1,4 @@
-import { addDays, formatInstant, getLocalDate } from '../../src/domain/dates';
+import { addDays, createLocalInstant, formatInstant, getLocalDate } from '../../src/domain/dates';
 import { writeSettings } from '../../src/lib/settings/settings';
 import { createShow } from '../../src/lib/shows/shows';
 import { openLibrary } from '../../src/lib/startup/openLibrary';
@@ -25,11 +25,17 @@ async function insertBikiniPrep(services, currentDate, checkInCount) {
   await writeSettings(services, { freeCheckInsUsed: checkInCount });
 }
 
+async function insertBackedUpCareer(services, currentDate) {
+  await insertCareer(services, currentDate);
+  const lastBackupAt = formatInstant(createLocalInstant(addDays(currentDate, -11)));
+  await writeSettings(services, { lastBackupAt });
+}
+
 /** A large library is not persisted, because IndexedDB would store a copy of each photo. */
 export const SCENARIOS = {
   'new-show': { insertData: (services, date) => insertBikiniPrep(services, date, 0) },
   'free-limit': { insertData: (services, date) => insertBikiniPrep(services, date, 4) },
-  career: { insertData: insertCareer, isPremium: true },
+  career: { insertData: insertBackedUpCareer, isPremium: true },
   'photos-1000': {
     insertData: (services, date) => insertLargeLibrary(services, date, 1000),
     isPremium: true,

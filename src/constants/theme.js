@@ -38,6 +38,7 @@ const SHARED_COLORS = {
 const LIGHT_COLORS = {
   ...SHARED_COLORS,
   background: '#f5f7fb',
+  clearBackground: '#f5f7fb00',
   surface: '#ffffff',
   raised: '#eceff4',
   track: '#d7dce5',
@@ -54,6 +55,7 @@ const LIGHT_COLORS = {
 const DARK_COLORS = {
   ...SHARED_COLORS,
   background: '#0f172a',
+  clearBackground: '#0f172a00',
   surface: '#192134',
   raised: '#232b3e',
   track: '#ffffff29',
@@ -70,6 +72,7 @@ const DARK_COLORS = {
 const PHOTO_COLORS = {
   ...DARK_COLORS,
   background: '#000000',
+  clearBackground: '#00000000',
   surface: '#1a1a1f',
   raised: '#252530',
 };

@@ -1,4 +1,4 @@
-import Dialog from '../ui/Dialog';
+import NoticeDialog from '../ui/NoticeDialog';
 import PermissionDialog from '../ui/PermissionDialog';
 
 /** reason is 'camera', 'microphone' or 'lowStorage'. */
@@ -25,12 +25,10 @@ export default function BeginBlockedDialog({ reason, onUseTimer, onClose }) {
     );
   }
   return (
-    <Dialog
+    <NoticeDialog
       icon="server-outline"
-      tone="warning"
       title="Storage is almost full"
       message="A check-in needs at least 200 MB. Free up some space, then begin again."
-      actions={[{ title: 'OK', onPress: onClose }]}
       onClose={onClose}
     />
   );

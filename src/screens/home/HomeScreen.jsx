@@ -17,7 +17,12 @@ export default function HomeScreen({ navigation }) {
   const currentDate = useCurrentDate();
   const showQuery = useGetActiveShowQuery();
   const show = showQuery.data;
-  const queueBanner = <QueueBanner onReconnect={() => navigation.navigate('CoachSharing')} />;
+  const banners = (
+    <>
+      <QueueBanner onReconnect={() => navigation.navigate('CoachSharing')} />
+      <BackupReminder />
+    </>
+  );
 
   if (!hasLoaded(showQuery)) {
     return (
@@ -39,15 +44,14 @@ export default function HomeScreen({ navigation }) {
       {show ? (
         <>
           <CountdownCard show={show} />
-          <CheckInSection show={show}>{queueBanner}</CheckInSection>
+          <CheckInSection show={show}>{banners}</CheckInSection>
         </>
       ) : (
         <>
-          {queueBanner}
+          {banners}
           <NoShowState />
         </>
       )}
-      <BackupReminder />
     </Screen>
   );
 }
