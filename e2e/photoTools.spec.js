@@ -7,6 +7,7 @@ const {
   openTab,
   pressButton,
   selectOption,
+  spreadFingers,
 } = require('./support/preview');
 
 // 48° 51' 29", as three big-endian rationals.
@@ -89,6 +90,18 @@ test.describe('Compare', () => {
     await page.getByRole('slider').click({ position: { x: 60, y: 22 } });
 
     await expect(secondPhoto).toHaveCSS('opacity', /^0\.1/);
+  });
+
+  test('a pinch on one side zooms the other side too', async ({ page }) => {
+    await expect.poll(() => readOffset(page)).not.toEqual({ x: 0, y: 0 });
+    const secondPhoto = getControl(page, 'img', 'Second photo');
+    const { width } = await secondPhoto.boundingBox();
+
+    await spreadFingers(page, { x: 100, y: 280 });
+
+    await expect
+      .poll(async () => (await secondPhoto.boundingBox()).width)
+      .toBeGreaterThan(1.2 * width);
   });
 
   test('auto-align offsets the second photo', async ({ page }) => {

@@ -17,3 +17,12 @@ test('paywall', async ({ page }) => {
   await pressButton(page, 'Terms');
   await captureScreen(page, 'paywall-terms');
 });
+
+test('paywall while the store is slow', async ({ page }) => {
+  await openPreview(page, { scenario: 'free-limit' });
+  await setFakeState(page, 'billing', { mode: 'slow' });
+  await pressButton(page, 'Start check-in');
+  await captureScreen(page, 'paywall-loading');
+  await pressButton(page, /^Subscribe/);
+  await captureScreen(page, 'paywall-purchasing');
+});

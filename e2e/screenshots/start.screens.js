@@ -64,3 +64,11 @@ test('home', async ({ page }) => {
   await openPreview(page, { scenario: 'career' });
   await captureScreen(page, 'home');
 });
+
+test('render error', async ({ page }) => {
+  await openPreview(page, { scenario: 'new-show' });
+  await setFakeState(page, 'system', { locale: null });
+  await pressButton(page, 'Start check-in');
+  await expectText(page, 'Something went wrong');
+  await captureScreen(page, 'crash');
+});

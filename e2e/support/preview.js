@@ -1,5 +1,7 @@
 const { expect } = require('@playwright/test');
 
+const PINCH_STEP_COUNT = 12;
+
 /** Opens the preview with URL parameters such as { scenario: 'career' }. */
 async function openPreview(page, parameters = {}) {
   await page.goto(`/?${new URLSearchParams(parameters)}`);
@@ -44,6 +46,22 @@ function setFakeState(page, serviceName, fields) {
   );
 }
 
+/** Performs a vertical two-finger pinch outwards from { x, y }. */
+async function spreadFingers(page, { x, y }) {
+  const devTools = await page.context().newCDPSession(page);
+  for (let step = 0; step <= PINCH_STEP_COUNT; step += 1) {
+    const offset = 30 + 8 * step;
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { id: 0, x, y: y - offset },
+        { id: 1, x, y: y + offset },
+      ],
+    });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 module.exports = {
   expectText,
   getControl,
@@ -53,4 +71,5 @@ module.exports = {
   pressButton,
   selectOption,
   setFakeState,
+  spreadFingers,
 };

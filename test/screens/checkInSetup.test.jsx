@@ -84,3 +84,20 @@ test('low storage refuses to begin', async () => {
 
   expect(screen.getByText('Storage is almost full')).toBeOnTheScreen();
 });
+
+test('a phone in another language asks for a phrase in that language', async () => {
+  services.system.locale = { languageCode: 'es', measurementSystem: 'metric' };
+
+  await renderSetup(services);
+
+  expect(screen.getByText('Pick a phrase in your language')).toBeOnTheScreen();
+});
+
+test('the language download is offered until it has finished', async () => {
+  services.speech.recognitionSupport = 'downloadable';
+  await renderSetup(services);
+
+  await pressButton('Download');
+
+  expect(screen.queryByText('Voice needs your language')).toBeNull();
+});
