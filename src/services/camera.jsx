@@ -3,6 +3,7 @@ import { Camera, CameraView } from 'expo-camera';
 import { useLayoutEffect } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { createDeferred, runWithTimeout } from '../utils/async';
+import { ensurePermission } from './permissions';
 
 const SAMPLE_PICTURE_SIZE = '640x480';
 const READY_TIMEOUT_MS = 5000;
@@ -77,7 +78,8 @@ export function createCamera() {
 
   return {
     Preview: CameraPreview,
-    requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+    requestPermission: () =>
+      ensurePermission(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
     takePhoto: () => takePicture(PHOTO_OPTIONS, PHOTO_TIMEOUT_MS),
     sampleFrame: () => takePicture(SAMPLE_OPTIONS, SAMPLE_TIMEOUT_MS),
   };

@@ -1,4 +1,5 @@
-import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { Asset, getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
+import { ensurePermission } from './permissions';
 
 const IS_WRITE_ONLY = true;
 
@@ -6,8 +7,11 @@ export function createMediaLibrary() {
   return {
     /** Requests add-only access and saves a photo or video. Resolves with 'saved' or 'denied'. */
     async saveFile(uri) {
-      const permission = await requestPermissionsAsync(IS_WRITE_ONLY);
-      if (!permission.granted) {
+      const isGranted = await ensurePermission(
+        () => getPermissionsAsync(IS_WRITE_ONLY),
+        () => requestPermissionsAsync(IS_WRITE_ONLY),
+      );
+      if (!isGranted) {
         return 'denied';
       }
       await Asset.create(uri);

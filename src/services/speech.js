@@ -4,6 +4,7 @@ import * as ExpoSpeech from 'expo-speech';
 import { ExpoSpeechRecognitionModule as Recognizer } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 import { VOICE_COMMANDS } from '../domain/voicePhrase';
+import { ensurePermission } from './permissions';
 
 const ON_DEVICE_MIN_ANDROID_API = 33;
 const START_TIMEOUT_MS = 5000;
@@ -124,7 +125,11 @@ export function createSpeech() {
   return {
     listen: (phrase, listener) => startListening(phrase, listener, isOnDevice),
     getRecognitionSupport,
-    requestPermission: async () => (await Camera.requestMicrophonePermissionsAsync()).granted,
+    requestPermission: () =>
+      ensurePermission(
+        Camera.getMicrophonePermissionsAsync,
+        Camera.requestMicrophonePermissionsAsync,
+      ),
     stopSpeaking,
 
     async downloadRecognitionModel() {

@@ -3,6 +3,7 @@ import { createMediaLibrary } from '../../src/services/mediaLibrary';
 
 jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn() },
+  getPermissionsAsync: async () => ({ granted: false }),
   requestPermissionsAsync: jest.fn(),
 }));
 
