@@ -48,10 +48,11 @@ export function useZoom({ width, height }) {
     });
     const drag = Gesture.Pan()
       .averageTouches(true)
-      // Without zoom, a drag belongs to the enclosing scroll view or pager.
+      // Without zoom, a one-finger drag belongs to the enclosing scroll view or pager. With two
+      // fingers, Android's scroll view would cancel the pinch before it activates.
       .manualActivation(true)
-      .onTouchesMove((_event, stateManager) => {
-        if (scale.get() > 1) {
+      .onTouchesMove(({ numberOfTouches }, stateManager) => {
+        if (scale.get() > 1 || numberOfTouches > 1) {
           stateManager.activate();
         }
       })
